@@ -1,0 +1,47 @@
+import * as z from "zod";
+import { email, line, timestamp } from "./fields.js";
+import { LIMITS } from "./limits.js";
+
+export const displayName = line("your name", { min: 1, max: LIMITS.name });
+
+export const password = z
+    .string("Enter a password.")
+    .min(LIMITS.passwordMin, `Use at least ${LIMITS.passwordMin} characters.`)
+    .max(LIMITS.password, `Use at most ${LIMITS.password} characters.`);
+
+export const phone = line("a phone number", { max: LIMITS.phone })
+    // Address books wrap a copied number in invisible direction marks.
+    .overwrite((text) => text.replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, ""))
+    .regex(/^$|^\(?\+?(?:[ ()./\u2010-\u2015-]*\d){3,}$/, "Enter a number like +44 7700 900123.")
+    .nullable();
+
+export const signUpInput = z.object({
+    display_name: displayName,
+    email,
+    password,
+    phone: phone.optional(),
+});
+
+export const signInInput = z.object({
+    email,
+    password: z.string("Enter your password.").min(1, "Enter your password.").max(LIMITS.password),
+});
+
+export const profileInput = z
+    .object({ display_name: displayName, phone, share_email: z.boolean(), share_phone: z.boolean() })
+    .partial();
+
+export const userReply = z.object({
+    id: z.string(),
+    display_name: z.string(),
+    email: z.string(),
+    email_confirmed: z.boolean(),
+    has_password: z.boolean(),
+    phone: z.string().nullable(),
+    avatar_url: z.string().nullable(),
+    share_email: z.boolean(),
+    share_phone: z.boolean(),
+    created_at: timestamp,
+});
+
+export const sessionReply = z.object({ token: z.string(), user: userReply });

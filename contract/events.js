@@ -1,0 +1,101 @@
+import { IANAZone } from "luxon";
+import * as z from "zod";
+import { cents, id, instant, line, lines, timestamp, visibility, wholeNumber } from "./fields.js";
+import { LIMITS } from "./limits.js";
+import { countsReply, myRsvpReply } from "./rsvps.js";
+
+export const audience = z.enum(["group", "invited"], "Choose the group or invited people.");
+
+const timeZone = z
+    .string("Choose a time zone.")
+    .max(64, { abort: true, error: "Choose a time zone." })
+    .refine((zone) => IANAZone.isValidZone(zone), "Choose a time zone such as Europe/London.");
+
+const currency = z
+    .string("Choose a currency.")
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, "Enter a currency's three letters, such as EUR.");
+
+const eventDetails = z.object({
+    title: line("a title", { min: 1, max: LIMITS.title }),
+    starts_at: instant,
+    ends_at: instant,
+    tz: timeZone,
+    location: line("a location", { max: LIMITS.location }).optional(),
+    description: lines("a description", { max: LIMITS.description }).optional(),
+    capacity: wholeNumber(1, LIMITS.capacity).nullish(),
+    fee_cents: cents.nullish(),
+    currency: currency.optional(),
+    visibility: visibility.optional(),
+    audience: audience.optional(),
+    rsvp_closes_at: instant.nullish(),
+    group_id: id.nullish(),
+});
+
+export const newEventInput = eventDetails.extend({
+    client_id: id.optional().describe("Sending the same one again returns the first event."),
+});
+
+export const eventEditInput = eventDetails.partial();
+
+/** What is wrong with an event's times, by field. `previous` is the stored event when this is an edit. */
+export function timeProblems(event, now, previous) {
+    const problems = {};
+    if (event.starts_at !== previous?.starts_at && event.starts_at < now) {
+        problems.starts_at = "The start is in the past.";
+    }
+    if (event.ends_at <= event.starts_at) problems.ends_at = "The end must be after the start.";
+    if (event.rsvp_closes_at && event.rsvp_closes_at > event.ends_at) {
+        problems.rsvp_closes_at = "The deadline cannot be after the end.";
+    }
+    return problems;
+}
+
+/** Judged from the clock, so that it never waits for the job that stores "ended". */
+export const statusAt = (event, now) =>
+    event.status === "scheduled" && event.ends_at <= now ? "ended" : event.status;
+
+/** Anyone can join an open group, so there a private event is not for all members unless chosen. */
+export const defaultAudience = (group) => (group?.visibility === "private" ? "group" : "invited");
+
+/** The details whose change people are told of. */
+export function changedDetails(before, after) {
+    const differs = (...fields) => fields.some((field) => before[field] !== after[field]);
+    return [
+        differs("title") && "title",
+        differs("starts_at", "ends_at", "tz") && "time",
+        differs("location") && "location",
+    ].filter(Boolean);
+}
+
+export const eventReply = z.object({
+    id: z.string(),
+    group_id: z.string().nullable(),
+    group_name: z.string().nullable(),
+    host_id: z.string().nullable().describe("Null until you join."),
+    host_name: z.string().nullable().describe("Null until you join."),
+    title: z.string(),
+    description: z.string(),
+    starts_at: timestamp,
+    ends_at: timestamp,
+    tz: z.string(),
+    location: z.string(),
+    capacity: z.number().nullable(),
+    fee_cents: z.number().nullable(),
+    currency: z.string(),
+    visibility,
+    audience,
+    status: z.enum(["scheduled", "cancelled", "ended"]),
+    rsvp_closes_at: timestamp.nullable(),
+    updated_at: timestamp,
+    counts: countsReply,
+    my_rsvp: myRsvpReply.nullable(),
+    changes: z
+        .array(z.object({ detail: z.enum(["title", "time", "location"]), was: z.string(), at: timestamp }))
+        .describe("What has changed since you answered."),
+    can_manage: z.boolean(),
+    has_joined: z.boolean(),
+    is_member: z.boolean().describe("Whether you belong to its group."),
+    thread_id: z.string(),
+});

@@ -1,0 +1,31 @@
+import { done, pageOf, pageQuery, person } from "../../contract/fields.js";
+import { idParams, personParams } from "../http/params.js";
+import { liftRemoval, listRemovals } from "./removals.js";
+import { requireOrganizer } from "./scopes.js";
+
+export default async function removalRoutes(app) {
+    const { read, write } = app.store;
+
+    for (const type of ["group", "event"]) {
+        app.get(
+            `/${type}s/:id/removals`,
+            { schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(person) } } },
+            async ({ params, query, userId }) => {
+                await requireOrganizer(read(), { type, id: params.id }, userId);
+                return listRemovals(read(), params.id, query);
+            },
+        );
+
+        app.delete(
+            `/${type}s/:id/removals/:user_id`,
+            { schema: { params: personParams, response: { 200: done } } },
+            ({ params, userId }) =>
+                write(async (tx) => {
+                    await requireOrganizer(tx, { type, id: params.id }, userId);
+                    await liftRemoval(tx, params.id, params.user_id);
+                    tx.announce("refresh", [params.user_id]);
+                    return {};
+                }),
+        );
+    }
+}

@@ -1,0 +1,84 @@
+import { sql } from "kysely";
+import { Refusal } from "../../contract/errors.js";
+import { prepared } from "../db/prepared.js";
+import { barredFromEvent, joinedEvent, joinedGroup, organizesEvent, seesEvent, seesGroup } from "./policy.js";
+
+/* A scope is a group or an event, as `{ type, id }`: the thing that invites, chats, polls and tasks belong to. */
+
+const selectStanding = {
+    group: prepared((db, { id, userId }) =>
+        db
+            .selectFrom("groups")
+            .leftJoin("group_members as me", (join) =>
+                join.onRef("me.group_id", "=", "groups.id").on("me.user_id", "=", userId),
+            )
+            .select(["groups.name as title", "me.role", "me.history_from"])
+            .select([joinedGroup(userId).as("joined"), sql`me.role <> 'member'`.as("organizes")])
+            .where("groups.id", "=", id)
+            .where(seesGroup(userId)),
+    ),
+    event: prepared((db, { id, userId }) =>
+        db
+            .selectFrom("events")
+            .select([
+                "events.title",
+                joinedEvent(userId).as("joined"),
+                organizesEvent(userId).as("organizes"),
+            ])
+            .select(barredFromEvent(userId).as("barred"))
+            .where("events.id", "=", id)
+            .where(seesEvent(userId)),
+    ),
+};
+
+/** Someone's standing in a scope: `{ title, joined, organizes, ... }`, or undefined if they cannot see it. */
+export async function findStanding({ db }, { type, id }, userId) {
+    const [row] = await selectStanding[type](db, { id, userId });
+    return row && { ...row, joined: Boolean(row.joined), organizes: Boolean(row.organizes) };
+}
+
+/** Their standing, if they see the scope. What someone may not see answers exactly as an unknown id does. */
+export async function requireSight(ctx, scope, userId) {
+    const standing = await findStanding(ctx, scope, userId);
+    if (!standing) throw new Refusal("not_found");
+    return standing;
+}
+
+export async function requireJoined(ctx, scope, userId) {
+    const standing = await requireSight(ctx, scope, userId);
+    if (!standing.joined) throw new Refusal("forbidden", `Join this ${scope.type} first.`);
+    return standing;
+}
+
+export async function requireOrganizer(ctx, scope, userId) {
+    const standing = await requireSight(ctx, scope, userId);
+    if (!standing.organizes) throw new Refusal("forbidden");
+    return standing;
+}
+
+/** A query for the `user_id` of everyone who has joined the scope. */
+export function selectJoinedPeople(db, { type, id }) {
+    const person = sql.ref("people.user_id");
+    if (type === "group") {
+        return db
+            .selectFrom("group_members as people")
+            .innerJoin("groups", "groups.id", "people.group_id")
+            .select("people.user_id")
+            .where("groups.id", "=", id)
+            .where(joinedGroup(person));
+    }
+    const candidates = sql`(
+        select host_id as user_id from events where id = ${id}
+        union select user_id from rsvps where event_id = ${id}
+        union select user_id from event_guests where event_id = ${id}
+        union select user_id from group_members where group_id = (select group_id from events where id = ${id}))`;
+    return db
+        .selectFrom([candidates.as("people"), "events"])
+        .select("people.user_id")
+        .where("events.id", "=", id)
+        .where(joinedEvent(person));
+}
+
+export const eventScope = (id) => ({ type: "event", id });
+
+export const groupScope = (id) => ({ type: "group", id });

@@ -1,0 +1,87 @@
+import { closeSync, openSync } from "node:fs";
+import Sqlite from "better-sqlite3";
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
+import { LRUCache } from "lru-cache";
+import { createGroupCommit } from "./groupCommit.js";
+
+export const IN_MEMORY = ":memory:";
+
+export function openSqlite(file) {
+    // SQLite gives its journal files the permissions of this one.
+    if (file !== IN_MEMORY) closeSync(openSync(file, "a", 0o600));
+    const connection = new Sqlite(file);
+    connection.pragma("journal_mode = WAL");
+    // Set on every open: a WAL file reopens as NORMAL, which can lose the last commits in a power cut.
+    connection.pragma("synchronous = FULL");
+    connection.pragma("foreign_keys = ON");
+
+    const run = createRunner(connection);
+    const commits = createGroupCommit(connection);
+    const writer = kyselyOn(run, () => undefined);
+    return {
+        dialect: "sqlite",
+        // Reads share the one connection, so they wait out a transaction in order to see only what is committed.
+        db: kyselyOn(run, commits.settled),
+        transaction: (work) => commits.add(() => work(writer)),
+        async close() {
+            await commits.drained();
+            connection.close();
+        },
+    };
+}
+
+/** Runs SQL through cached statements, and gives SQLite the booleans that it lacks. */
+function createRunner(connection) {
+    const statements = new LRUCache({
+        max: 1000,
+        memoMethod(sql) {
+            const statement = connection.prepare(sql);
+            const columns = statement.reader ? statement.columns() : [];
+            const booleans = columns.filter(({ type }) => type === "boolean").map(({ name }) => name);
+            return { statement, booleans };
+        },
+    });
+
+    return (sql, parameters) => {
+        const { statement, booleans } = statements.memo(sql);
+        const values = parameters.map((value) => (typeof value === "boolean" ? Number(value) : value));
+        if (!statement.reader) return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
+
+        const rows = statement.all(values);
+        for (const name of booleans) {
+            for (const row of rows) row[name] = row[name] === null ? null : row[name] === 1;
+        }
+        return { rows };
+    };
+}
+
+class TransactionalDdlAdapter extends SqliteAdapter {
+    // Without this, Kysely leaves a failed migration half applied.
+    get supportsTransactionalDdl() {
+        return true;
+    }
+}
+
+function kyselyOn(run, untilFree) {
+    const connection = { executeQuery: async ({ sql, parameters }) => run(sql, parameters) };
+    const driver = {
+        async init() {},
+        async acquireConnection() {
+            await untilFree();
+            return connection;
+        },
+        beginTransaction: async () => run("begin immediate", []),
+        commitTransaction: async () => run("commit", []),
+        rollbackTransaction: async () => run("rollback", []),
+        async releaseConnection() {},
+        async destroy() {},
+    };
+    return new Kysely({
+        dialect: {
+            createDriver: () => driver,
+            createAdapter: () => new TransactionalDdlAdapter(),
+            createQueryCompiler: () => new SqliteQueryCompiler(),
+            createIntrospector: (db) => new SqliteIntrospector(db),
+        },
+    });
+}

@@ -1,0 +1,94 @@
+import { Refusal } from "../../contract/errors.js";
+import { changedDetails } from "../../contract/events.js";
+import { describeSpan, zoneCity } from "../../contract/time.js";
+import { keepInterestedAsGuests } from "../access/guests.js";
+import { settleLostAccess } from "../access/loss.js";
+import { eventScope } from "../access/scopes.js";
+import { findGroup } from "../groups/lock.js";
+import { expireInvites } from "../invites/expiry.js";
+import { notify } from "../notices/notify.js";
+import { refreshEveryoneIn } from "../realtime/refresh.js";
+import { listInterested } from "../rsvps/answers.js";
+import { followEventTimes } from "../rsvps/times.js";
+import { fillFreePlaces } from "../rsvps/waitlist.js";
+import { checkDetails, derivedColumns } from "./create.js";
+import { requireScheduled } from "./lock.js";
+
+const DETAIL_IN_WORDS = {
+    title: (event) => event.title,
+    time: (event) => `${describeSpan(event)} (${zoneCity(event.tz)} time)`,
+    location: (event) => event.location || "not set",
+};
+
+/** Applies `edits` to the locked event, and all that follows from them. */
+export async function editEvent(tx, previous, edits, editorId) {
+    requireScheduled(previous, tx.now);
+    if (edits.group_id !== undefined && edits.group_id !== previous.group_id) {
+        throw Refusal.invalid({ group_id: "An event cannot move to another group." });
+    }
+    const edited = { ...previous, ...edits };
+    const group = edited.group_id ? await findGroup(tx, edited.group_id) : undefined;
+    checkDetails(edited, { group, now: tx.now, previous });
+
+    const changed = changedDetails(previous, edited);
+    const hasMoved = edited.starts_at !== previous.starts_at;
+    const isNarrowed = reachOf(edited) < reachOf(previous);
+    if (isNarrowed) await keepInterestedAsGuests(tx, [previous.id]);
+
+    const event = await tx.db
+        .updateTable("events")
+        .set({
+            ...edits,
+            ...derivedColumns(edited),
+            ...(hasMoved && { scheduled_at: tx.now, round: previous.round + 1 }),
+            changes: recordChanges(previous, changed, tx.now),
+            updated_at: tx.now,
+        })
+        .where("id", "=", previous.id)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+
+    if (changed.includes("time")) await followEventTimes(tx, event);
+    if (isNarrowed) await settleLostAccess(tx, event);
+    await fillFreePlaces(tx, event);
+    if (changed.length > 0) {
+        const news = changed.map((detail) => `New ${detail}: ${DETAIL_IN_WORDS[detail](event)}.`);
+        await tellInterested(tx, event, editorId, `${previous.title} has changed. ${news.join(" ")}`);
+    }
+    await announceChange(tx, event);
+}
+
+export async function cancelEvent(tx, event, editorId) {
+    await tx.db
+        .updateTable("events")
+        .set({ status: "cancelled", updated_at: tx.now })
+        .where("id", "=", event.id)
+        .execute();
+    await expireInvites(tx, { targetIds: [event.id] });
+    await tellInterested(
+        tx,
+        event,
+        editorId,
+        `${event.title}, ${DETAIL_IN_WORDS.time(event)}, is cancelled.`,
+    );
+    await announceChange(tx, event);
+}
+
+const reachOf = ({ visibility, audience }) => (visibility === "open" ? 2 : Number(audience === "group"));
+
+function recordChanges(previous, changed, now) {
+    if (changed.length === 0) return previous.changes;
+    const kept = JSON.parse(previous.changes ?? "[]").filter(({ detail }) => !changed.includes(detail));
+    const added = changed.map((detail) => ({ detail, was: DETAIL_IN_WORDS[detail](previous), at: now }));
+    return JSON.stringify([...kept, ...added]);
+}
+
+async function tellInterested(tx, event, editorId, body) {
+    const userIds = (await listInterested(tx, event.id)).filter((userId) => userId !== editorId);
+    await notify(tx, userIds, { type: "change", target: eventScope(event.id), title: event.title, body });
+}
+
+async function announceChange(tx, event) {
+    tx.announce("eventChanged", event.id);
+    await refreshEveryoneIn(tx, eventScope(event.id));
+}

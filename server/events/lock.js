@@ -1,0 +1,36 @@
+import { sql } from "kysely";
+import { Refusal } from "../../contract/errors.js";
+import { statusAt } from "../../contract/events.js";
+import { eventScope, requireOrganizer } from "../access/scopes.js";
+import { prepared } from "../db/prepared.js";
+
+// SQLite has no FOR UPDATE. An update locks the row on both databases, and `seq` orders the waitlist.
+const advance = (db) =>
+    db
+        .updateTable("events")
+        .set({ seq: sql`seq + 1` })
+        .returningAll();
+
+const advanceOne = prepared((db, { id }) => advance(db).where("id", "=", id));
+
+/** The event's row, locked until the commit. Check access after this, so that the check stays true. */
+export async function lockEvent({ db }, id) {
+    const [event] = await advanceOne(db, { id });
+    if (!event) throw new Refusal("not_found");
+    return event;
+}
+
+export async function lockAsOrganizer(tx, id, userId) {
+    const event = await lockEvent(tx, id);
+    await requireOrganizer(tx, eventScope(id), userId);
+    return event;
+}
+
+/** The group's events that have not ended, locked. */
+export const lockComingEvents = ({ db, now }, groupId) =>
+    advance(db).where("group_id", "=", groupId).where("ends_at", ">", now).execute();
+
+export function requireScheduled(event, now) {
+    const status = statusAt(event, now);
+    if (status !== "scheduled") throw new Refusal(`event_${status}`);
+}

@@ -1,0 +1,64 @@
+import { sql } from "kysely";
+import { Refusal } from "../../contract/errors.js";
+import { statusAt } from "../../contract/events.js";
+import { FORMER_MEMBER } from "../../contract/words.js";
+import { isMemberOf, joinedEvent, organizesEvent, seesEvent } from "../access/policy.js";
+import { prepared } from "../db/prepared.js";
+import { countsOf } from "../rsvps/counts.js";
+import { waitlistPosition } from "../rsvps/waitlist.js";
+
+/** The events that this person sees, with their own standing in each. Lists add conditions to it. */
+export const selectEventViews = (db, userId) =>
+    db
+        .selectFrom("events")
+        .leftJoin("groups", "groups.id", "events.group_id")
+        .leftJoin("users as host", "host.id", "events.host_id")
+        .leftJoin("rsvps", (join) =>
+            join.onRef("rsvps.event_id", "=", "events.id").on("rsvps.user_id", "=", userId),
+        )
+        .selectAll("events")
+        .select([
+            "groups.name as group_name",
+            "host.display_name as host_name",
+            "rsvps.status as my_status",
+            "rsvps.paid",
+            "rsvps.paid_cents",
+            "rsvps.updated_at as answered_at",
+            waitlistPosition.as("position"),
+            organizesEvent(userId).as("can_manage"),
+            joinedEvent(userId).as("has_joined"),
+            isMemberOf(sql.ref("events.group_id"), userId).as("is_member"),
+        ])
+        .where(seesEvent(userId));
+
+export const presentEvent = (row, now) => ({
+    ...row,
+    host_id: row.has_joined ? row.host_id : null,
+    host_name: row.has_joined ? (row.host_name ?? FORMER_MEMBER) : null,
+    status: statusAt(row, now),
+    counts: countsOf(row),
+    my_rsvp: row.my_status && {
+        status: row.my_status,
+        position: row.position,
+        paid: row.paid,
+        paid_cents: row.paid_cents,
+    },
+    changes: changesSinceAnswer(row),
+    can_manage: Boolean(row.can_manage),
+    has_joined: Boolean(row.has_joined),
+    is_member: Boolean(row.is_member),
+    thread_id: row.id,
+});
+
+const changesSinceAnswer = ({ changes, answered_at }) =>
+    changes && answered_at ? JSON.parse(changes).filter(({ at }) => at > answered_at) : [];
+
+const selectEventView = prepared((db, { id, userId }) =>
+    selectEventViews(db, userId).where("events.id", "=", id),
+);
+
+export async function viewEvent({ db, now }, id, userId) {
+    const [row] = await selectEventView(db, { id, userId });
+    if (!row) throw new Refusal("not_found");
+    return presentEvent(row, now);
+}

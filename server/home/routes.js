@@ -1,0 +1,31 @@
+import { pageQuery } from "../../contract/fields.js";
+import { homeReply } from "../../contract/home.js";
+import { HOME_EVENTS, listMyEvents, listNextEvents } from "../events/lists.js";
+import { listMyGroups } from "../groups/views.js";
+import { listMyInvites } from "../invites/views.js";
+import { countUnreadNotices } from "../notices/views.js";
+
+export default async function homeRoutes(app) {
+    app.get(
+        "/home",
+        { schema: { querystring: pageQuery.pick({ cursor: true }), response: { 200: homeReply } } },
+        async ({ query: { cursor }, userId }) => {
+            const ctx = app.store.read();
+            const [events, groups, invites, notices] = await Promise.all([
+                cursor
+                    ? listMyEvents(ctx, userId, { when: "upcoming", cursor, limit: HOME_EVENTS })
+                    : listNextEvents(ctx, userId),
+                listMyGroups(ctx, userId),
+                listMyInvites(ctx, userId),
+                countUnreadNotices(ctx, userId),
+            ]);
+            return {
+                events: events.items,
+                next: events.next,
+                groups,
+                invites,
+                unread: { notices, messages: 0 },
+            };
+        },
+    );
+}

@@ -1,0 +1,71 @@
+import rateLimit, { normalizeIP } from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
+import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import { Refusal } from "../../contract/errors.js";
+import { findSession } from "../accounts/sessions.js";
+import { registerEach } from "../subjects.js";
+
+/** Replies are data for the app: never stored by a cache, and never taken for a page. */
+const HEADERS = { "cache-control": "no-store", "x-content-type-options": "nosniff" };
+
+/** Everything under /api. Each subject's `routes.js` is loaded, and needs a token unless it is `public`. */
+export async function api(app) {
+    app.setValidatorCompiler(validatorCompiler);
+    // Parsing drops every field that the reply's schema does not name.
+    app.setSerializerCompiler(
+        ({ schema }) =>
+            (reply) =>
+                JSON.stringify(schema.parse(reply)),
+    );
+    acceptEmptyJsonBodies(app);
+
+    app.decorateRequest("userId", null);
+    app.decorateRequest("sessionHash", null);
+    app.addHook("onRequest", async (request, reply) => {
+        reply.headers(HEADERS);
+        const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+        const session = token && (await findSession(app.store, token));
+        if (session) {
+            request.userId = session.user_id;
+            request.sessionHash = session.token_hash;
+        } else if (!request.routeOptions.config.public) {
+            throw new Refusal("unauthorized");
+        }
+    });
+
+    await app.register(rateLimit, {
+        timeWindow: 10_000,
+        // A whole venue can share one address.
+        max: (request) => (request.userId ? 500 : 1000),
+        keyGenerator: (request) => request.userId ?? normalizeIP(request.ip),
+        errorResponseBuilder: () => new Refusal("rate_limited"),
+        addHeadersOnExceeding: {
+            "x-ratelimit-limit": false,
+            "x-ratelimit-remaining": false,
+            "x-ratelimit-reset": false,
+        },
+    });
+
+    await app.register(swagger, {
+        openapi: {
+            info: { title: "Turnout", version: "1" },
+            components: { securitySchemes: { token: { type: "http", scheme: "bearer" } } },
+            security: [{ token: [] }],
+        },
+        transform(document) {
+            const { schema, url } = jsonSchemaTransform(document);
+            return { url, schema: document.route.config?.public ? { ...schema, security: [] } : schema };
+        },
+    });
+    app.get("/openapi.json", { config: { public: true } }, () => app.swagger());
+
+    await registerEach(app, "routes.js");
+}
+
+/** Many clients label every request as JSON, also those that have nothing to say. */
+function acceptEmptyJsonBodies(app) {
+    const parseJson = app.getDefaultJsonParser("error", "error");
+    app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+        body === "" ? done(null, {}) : parseJson(request, body, done),
+    );
+}

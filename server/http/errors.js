@@ -1,0 +1,28 @@
+import { ERRORS, Refusal } from "../../contract/errors.js";
+
+/** Turns whatever a request or a socket event threw into what its sender is told. */
+export function toRefusal(error, log) {
+    if (error instanceof Refusal) return error;
+    if (error.validationContext === "params") return new Refusal("not_found");
+    if (error.validation) return Refusal.invalid(messagesByField(error));
+    if (error.statusCode === 413) return new Refusal("too_large");
+    if (error.statusCode === 404) return new Refusal("not_found");
+    if (error.statusCode >= 400 && error.statusCode < 500) {
+        return Refusal.invalid({ body: "The request could not be read." });
+    }
+    log.error({ err: error }, "A request failed");
+    return new Refusal("internal");
+}
+
+export function sendRefusal(error, request, reply) {
+    const refusal = toRefusal(error, request.log);
+    return reply.code(ERRORS[refusal.code][0]).type("application/json").send(JSON.stringify(refusal));
+}
+
+function messagesByField({ validation, validationContext }) {
+    const fields = {};
+    for (const { instancePath, message } of validation) {
+        fields[instancePath.split("/")[1] || validationContext] ??= message;
+    }
+    return fields;
+}

@@ -1,0 +1,47 @@
+import { sql } from "kysely";
+import { Refusal } from "../../contract/errors.js";
+import { FORMER_MEMBER } from "../../contract/words.js";
+import { prepared } from "../db/prepared.js";
+import { hasExpired } from "./expiry.js";
+
+/** Invites with their preview: the title, the start and the inviter. */
+export const selectInviteViews = (db) =>
+    db
+        .selectFrom("invites")
+        .leftJoin("events", "events.id", "invites.target_id")
+        .leftJoin("groups", "groups.id", "invites.target_id")
+        .leftJoin("users as inviter", "inviter.id", "invites.inviter_id")
+        .selectAll("invites")
+        .select(["events.starts_at", "events.tz", "inviter.display_name as inviter_name"])
+        .select(sql`coalesce(events.title, groups.name)`.as("title"));
+
+export const isPersonal = (invite) => invite.email !== null || invite.user_id !== null;
+
+export const presentInvite = (row) => ({
+    ...row,
+    inviter_name: row.inviter_name ?? FORMER_MEMBER,
+    is_personal: isPersonal(row),
+});
+
+export const requireInvite = ({ db }, code) =>
+    selectInviteViews(db)
+        .where("invites.code", "=", code)
+        .executeTakeFirstOrThrow(() => new Refusal("not_found", "This invite link is not valid."));
+
+export async function previewInvite(ctx, code) {
+    const invite = await requireInvite(ctx, code);
+    if (hasExpired(invite, ctx.now)) throw new Refusal("invite_expired");
+    return presentInvite(invite);
+}
+
+const selectPending = prepared((db, { userId, now }) =>
+    selectInviteViews(db)
+        .where("invites.user_id", "=", userId)
+        .where("invites.status", "=", "pending")
+        .where("invites.expires_at", ">", now)
+        .where(sql`(events.id is null or events.ends_at > ${now})`)
+        .orderBy("invites.expires_at", "desc"),
+);
+
+export const listMyInvites = async ({ db, now }, userId) =>
+    (await selectPending(db, { userId, now })).map(presentInvite);

@@ -1,0 +1,13 @@
+/*
+ * A socket is only ever in its user's room and its session's. Who hears of a group or an event is asked
+ * of the access policy at each send, so there is no membership here that could go stale.
+ */
+
+export const userRoom = (userId) => `user:${userId}`;
+
+export const sessionRoom = (tokenHash) => `session:${tokenHash}`;
+
+export function emitToUsers(io, userIds, name, ...payload) {
+    // To Socket.IO, no rooms means everyone.
+    if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(name, ...payload);
+}

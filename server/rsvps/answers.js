@@ -1,0 +1,109 @@
+import { sql } from "kysely";
+import { Refusal } from "../../contract/errors.js";
+import { EXPECTED, freePlaces, INTERESTED } from "../../contract/rsvps.js";
+import { joinedEvent } from "../access/policy.js";
+import { eventScope, requireSight } from "../access/scopes.js";
+import { inBatches } from "../db/batches.js";
+import { prepared, slotsFor } from "../db/prepared.js";
+import { lockEvent, requireScheduled } from "../events/lock.js";
+import { acceptByAnswering } from "../invites/accept.js";
+import { unassignOutsiders } from "../tasks/unassign.js";
+import { countMoves } from "./counts.js";
+import { tellOrganizers } from "./tellOrganizers.js";
+import { firstReminderCheck } from "./times.js";
+import { fillFreePlaces } from "./waitlist.js";
+
+// Payment and check-in are not among these, so they survive a change of answer.
+const ANSWER = slotsFor(["status", "seq", "updated_at", "promoted_at", "expected_since", "remind_at"]);
+
+const upsertAnswer = prepared((db, { event_id, user_id, event_ends_at }) =>
+    db
+        .insertInto("rsvps")
+        .values({ event_id, user_id, event_ends_at, ...ANSWER })
+        .onConflict((conflict) => conflict.columns(["event_id", "user_id"]).doUpdateSet(ANSWER)),
+);
+
+const selectRsvp = prepared((db, { eventId, userId }) =>
+    db.selectFrom("rsvps").selectAll().where("event_id", "=", eventId).where("user_id", "=", userId),
+);
+
+export const findRsvp = async ({ db }, eventId, userId) => (await selectRsvp(db, { eventId, userId }))[0];
+
+/** Someone answers for themselves. */
+export async function answerEvent(tx, eventId, userId, answer) {
+    const event = await lockEvent(tx, eventId);
+    const standing = await requireSight(tx, eventScope(eventId), userId);
+    if (standing.barred) throw new Refusal("removed");
+    requireScheduled(event, tx.now);
+
+    const previous = await findRsvp(tx, eventId, userId);
+    if (isRepeat(previous, answer)) return;
+    const isClosed = event.rsvp_closes_at !== null && event.rsvp_closes_at <= tx.now;
+    if (isClosed && answer !== "not_going" && !standing.organizes) throw new Refusal("rsvp_closed");
+
+    const status = await recordAnswer(tx, event, { userId, answer, previous });
+    await tellOrganizers(tx, event, { userId, status, previous });
+}
+
+/** Going, from someone who already waits, must not cost them their place. */
+export const isRepeat = (previous, answer) =>
+    previous?.status === answer || (previous?.status === "waitlist" && answer === "going");
+
+/** Stores a changed answer to the locked event and moves the queue. Returns the status that it got. */
+export async function recordAnswer(tx, event, { userId, answer, previous }) {
+    const mustWait = answer === "going" && freePlaces(event.capacity, event.going_count) <= 0;
+    const status = mustWait ? "waitlist" : answer;
+    const isExpected = EXPECTED.includes(status);
+    await upsertAnswer(tx.db, {
+        event_id: event.id,
+        user_id: userId,
+        event_ends_at: event.ends_at,
+        status,
+        seq: event.seq,
+        updated_at: tx.now,
+        promoted_at: null,
+        expected_since: isExpected ? (previous?.expected_since ?? tx.now) : null,
+        remind_at: isExpected ? firstReminderCheck(event) : null,
+    });
+    await countMoves(tx, event, [{ from: previous?.status, to: status }]);
+    await fillFreePlaces(tx, event);
+    await acceptByAnswering(tx, event.id, userId);
+    if (status === "not_going") await unassignOutsiders(tx, eventScope(event.id));
+    return status;
+}
+
+/**
+ * Takes these rows of `rsvps` out of the locked event, and fills their places. Whoever has paid stays
+ * on the organizers' list as "paid, not going", so that the money is not forgotten.
+ */
+export async function dropAnswers(tx, event, rsvps) {
+    if (rsvps.length === 0) return;
+    for (const batch of inBatches(rsvps)) {
+        const isDropped = sql`event_id = ${event.id} and user_id in (${sql.join(batch.map((rsvp) => rsvp.user_id))})`;
+        await tx.db.deleteFrom("rsvps").where(isDropped).where("paid", "=", false).execute();
+        await tx.db
+            .updateTable("rsvps")
+            .set({ status: "not_going", promoted_at: null, expected_since: null, remind_at: null })
+            .where(isDropped)
+            .execute();
+    }
+    await countMoves(
+        tx,
+        event,
+        rsvps.map(({ status, paid }) => ({ from: status, to: paid && "not_going" })),
+    );
+    await fillFreePlaces(tx, event);
+}
+
+/** The ids of those who are Going, Maybe or waiting, and still have access. */
+export async function listInterested({ db }, eventId) {
+    const rows = await db
+        .selectFrom("rsvps")
+        .innerJoin("events", "events.id", "rsvps.event_id")
+        .select("rsvps.user_id")
+        .where("rsvps.event_id", "=", eventId)
+        .where("rsvps.status", "in", INTERESTED)
+        .where(joinedEvent(sql.ref("rsvps.user_id")))
+        .execute();
+    return rows.map(({ user_id }) => user_id);
+}

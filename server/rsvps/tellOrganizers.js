@@ -1,0 +1,57 @@
+import { sql } from "kysely";
+import { MINUTE, shifted } from "../../contract/time.js";
+import { eventScope } from "../access/scopes.js";
+import { prepared } from "../db/prepared.js";
+import { notify } from "../notices/notify.js";
+
+const FOLD_WINDOW = 10 * MINUTE;
+
+const ANSWER_IN_WORDS = {
+    going: "is going to",
+    waitlist: "joined the waitlist for",
+    maybe: "may come to",
+    not_going: "is not going to",
+};
+
+/** Each organizer, with their notice about this event if one is still taking answers in. */
+const selectOrganizers = prepared(
+    (db, { eventId, groupId, since }) => sql`
+        select organizers.user_id, notices.id, notices.read, notices.created_at
+        from (select host_id as user_id from events where id = ${eventId} and host_id is not null
+            union select user_id from group_members where group_id = ${groupId} and role <> 'member') organizers
+        left join notices on notices.user_id = organizers.user_id and notices.type = 'rsvp'
+            and notices.target_id = ${eventId} and notices.created_at > ${since}`,
+);
+
+const foldIntoNotice = prepared((db, { id, body, added }) =>
+    db
+        .updateTable("notices")
+        .set({ body, read: false, others: sql`others + ${added}` })
+        .where("id", "=", id),
+);
+
+/** The first answer makes a notice. Those of the next ten minutes fold into it, with no second banner. */
+export async function tellOrganizers(tx, event, { userId, status, previous }) {
+    const since = shifted(tx.now, -FOLD_WINDOW);
+    const organizers = await selectOrganizers(tx.db, { eventId: event.id, groupId: event.group_id, since });
+    const body = `${ANSWER_IN_WORDS[status]} ${event.title}.`;
+    const untold = [];
+
+    for (const { user_id, ...notice } of organizers) {
+        if (user_id === userId) continue;
+        if (!notice.id) {
+            untold.push(user_id);
+            continue;
+        }
+        const isCounted = previous && previous.updated_at >= notice.created_at;
+        await foldIntoNotice(tx.db, { id: notice.id, body, added: isCounted ? 0 : 1 });
+        if (notice.read) tx.announce("refresh", [user_id]);
+    }
+    await notify(tx, untold, {
+        type: "rsvp",
+        target: eventScope(event.id),
+        title: event.title,
+        actorId: userId,
+        body,
+    });
+}

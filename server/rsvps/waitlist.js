@@ -1,0 +1,57 @@
+import { sql } from "kysely";
+import { statusAt } from "../../contract/events.js";
+import { freePlaces } from "../../contract/rsvps.js";
+import { describeMoment } from "../../contract/time.js";
+import { eventScope } from "../access/scopes.js";
+import { notify } from "../notices/notify.js";
+import { countMoves } from "./counts.js";
+import { firstReminderCheck } from "./times.js";
+
+/** For a row of `rsvps` joined to `events`. The latest to join, as in a rush, needs no counting. */
+export const waitlistPosition = sql`case
+    when rsvps.status = 'waitlist' and rsvps.seq = events.seq then events.waitlist_count
+    when rsvps.status = 'waitlist' then (select count(*) from rsvps ahead
+        where ahead.event_id = rsvps.event_id and ahead.status = 'waitlist' and ahead.seq <= rsvps.seq)
+    end`;
+
+/** Promotes from the front until nobody waits or no place is free. Every change that frees one ends here. */
+export async function fillFreePlaces(tx, event) {
+    const places = Math.min(freePlaces(event.capacity, event.going_count), event.waitlist_count);
+    if (places <= 0 || statusAt(event, tx.now) !== "scheduled") return;
+
+    const front = tx.db
+        .selectFrom("rsvps")
+        .select("user_id")
+        .where("event_id", "=", event.id)
+        .where("status", "=", "waitlist")
+        .orderBy("seq")
+        .limit(places);
+    const promoted = await tx.db
+        .updateTable("rsvps")
+        .set({
+            status: "going",
+            promoted_at: tx.now,
+            expected_since: tx.now,
+            remind_at: firstReminderCheck(event),
+        })
+        .where("event_id", "=", event.id)
+        .where("user_id", "in", front)
+        .returning("user_id")
+        .execute();
+
+    await countMoves(
+        tx,
+        event,
+        promoted.map(() => ({ from: "waitlist", to: "going" })),
+    );
+    await notify(
+        tx,
+        promoted.map(({ user_id }) => user_id),
+        {
+            type: "promoted",
+            target: eventScope(event.id),
+            title: event.title,
+            body: `A place came free. You are going to ${event.title}, ${describeMoment(event.starts_at, event.tz)}.`,
+        },
+    );
+}
