@@ -27,7 +27,7 @@ export async function acceptInvite(tx, code, userId) {
     const user = await findUser(tx, userId);
     const standing = await findStanding(tx, target, userId);
 
-    if (invite.status === "accepted" || hasExpired(invite, tx.now)) {
+    if (invite.status === "accepted" || hasExpired(invite)) {
         if (standing?.joined) return invite;
         if (invite.status === "accepted") requireAddressee(invite, user);
         throw new Refusal("invite_expired");

@@ -1,12 +1,13 @@
 import { sql } from "kysely";
+import { organizesEvent } from "../access/policy.js";
 
-/** Expires the pending invites to `targetIds`, a list or a query: all of them, or only one person's. */
+/** Expires the unaccepted invites to `targetIds`, a list or a query: all of them, or only one person's. */
 export async function expireInvites(tx, { targetIds, userId }) {
     const expired = await tx.db
         .updateTable("invites")
         .set({ status: "expired" })
         .where("target_id", "in", targetIds)
-        .where("status", "=", "pending")
+        .where("status", "in", ["pending", "declined"])
         .$if(Boolean(userId), (invites) =>
             invites.where(
                 sql`(user_id = ${userId} or email = (select email from users where id = ${userId}))`,
@@ -17,6 +18,22 @@ export async function expireInvites(tx, { targetIds, userId }) {
     tx.announce("refresh", expired.map(({ user_id }) => user_id).filter(Boolean));
 }
 
-/** Judged from the clock. Access outlives the code, so an accepted invite never expires. */
-export const hasExpired = (invite, now) =>
-    invite.status === "expired" || (invite.status !== "accepted" && invite.expires_at <= now);
+const inviter = sql.ref("invites.inviter_id");
+
+/** An invite speaks for its inviter, so someone who was removed or demoted leaves no way in behind. */
+const isStillOffered = (now) => sql`(
+    exists (select 1 from group_members inviting where inviting.group_id = invites.target_id
+        and inviting.user_id = ${inviter} and inviting.role <> 'member')
+    or exists (select 1 from events where events.id = invites.target_id
+        and events.status = 'scheduled' and events.ends_at > ${now} and ${organizesEvent(inviter)}))`;
+
+/** For a row of `invites`: it waits for an answer. The stored status alone does not say so. */
+export const isPending = (now) =>
+    sql`(invites.status = 'pending' and invites.expires_at > ${now} and ${isStillOffered(now)})`;
+
+/** For a row of `invites`: its code admits nobody now. A declined invite can be accepted until then. */
+export const hasLapsed = (now) =>
+    sql`(invites.status = 'expired' or invites.expires_at <= ${now} or not ${isStillOffered(now)})`;
+
+/** For a row with `has_lapsed`. Access outlives the code, so an accepted invite never expires. */
+export const hasExpired = (invite) => invite.status !== "accepted" && Boolean(invite.has_lapsed);

@@ -2,10 +2,10 @@ import { sql } from "kysely";
 import { Refusal } from "../../contract/errors.js";
 import { FORMER_MEMBER } from "../../contract/words.js";
 import { prepared } from "../db/prepared.js";
-import { hasExpired } from "./expiry.js";
+import { hasExpired, hasLapsed, isPending } from "./expiry.js";
 
 /** Invites with their preview: the title, the start and the inviter. */
-export const selectInviteViews = (db) =>
+export const selectInviteViews = (db, now) =>
     db
         .selectFrom("invites")
         .leftJoin("events", "events.id", "invites.target_id")
@@ -13,7 +13,8 @@ export const selectInviteViews = (db) =>
         .leftJoin("users as inviter", "inviter.id", "invites.inviter_id")
         .selectAll("invites")
         .select(["events.starts_at", "events.tz", "inviter.display_name as inviter_name"])
-        .select(sql`coalesce(events.title, groups.name)`.as("title"));
+        .select(sql`coalesce(events.title, groups.name)`.as("title"))
+        .select(hasLapsed(now).as("has_lapsed"));
 
 export const isPersonal = (invite) => invite.email !== null || invite.user_id !== null;
 
@@ -23,25 +24,32 @@ export const presentInvite = (row) => ({
     is_personal: isPersonal(row),
 });
 
-export const requireInvite = ({ db }, code) =>
-    selectInviteViews(db)
+export const requireInvite = ({ db, now }, code) =>
+    selectInviteViews(db, now)
         .where("invites.code", "=", code)
         .executeTakeFirstOrThrow(() => new Refusal("not_found", "This invite link is not valid."));
 
 export async function previewInvite(ctx, code) {
     const invite = await requireInvite(ctx, code);
-    if (hasExpired(invite, ctx.now)) throw new Refusal("invite_expired");
+    if (hasExpired(invite)) throw new Refusal("invite_expired");
     return presentInvite(invite);
 }
 
 const selectPending = prepared((db, { userId, now }) =>
-    selectInviteViews(db)
+    selectInviteViews(db, now)
         .where("invites.user_id", "=", userId)
-        .where("invites.status", "=", "pending")
-        .where("invites.expires_at", ">", now)
-        .where(sql`(events.id is null or events.ends_at > ${now})`)
+        .where(isPending(now))
         .orderBy("invites.expires_at", "desc"),
 );
 
 export const listMyInvites = async ({ db, now }, userId) =>
     (await selectPending(db, { userId, now })).map(presentInvite);
+
+export const findPendingInvite = ({ db, now }, targetId, userId) =>
+    db
+        .selectFrom("invites")
+        .select("code")
+        .where("target_id", "=", targetId)
+        .where("user_id", "=", userId)
+        .where(isPending(now))
+        .executeTakeFirst();
