@@ -1,5 +1,6 @@
 import { pageQuery } from "../../contract/fields.js";
 import { homeReply } from "../../contract/home.js";
+import { countUnreadMessages } from "../chat/inbox.js";
 import { HOME_EVENTS, listMyEvents, listNextEvents } from "../events/lists.js";
 import { listMyGroups } from "../groups/views.js";
 import { listMyInvites } from "../invites/views.js";
@@ -11,20 +12,21 @@ export default async function homeRoutes(app) {
         { schema: { querystring: pageQuery.pick({ cursor: true }), response: { 200: homeReply } } },
         async ({ query: { cursor }, userId }) => {
             const ctx = app.store.read();
-            const [events, groups, invites, notices] = await Promise.all([
+            const [events, groups, invites, notices, unreadIn] = await Promise.all([
                 cursor
                     ? listMyEvents(ctx, userId, { when: "upcoming", cursor, limit: HOME_EVENTS })
                     : listNextEvents(ctx, userId),
                 listMyGroups(ctx, userId),
                 listMyInvites(ctx, userId),
                 countUnreadNotices(ctx, userId),
+                countUnreadMessages(ctx, userId),
             ]);
             return {
                 events: events.items,
                 next: events.next,
-                groups,
+                groups: groups.map((group) => ({ ...group, unread: unreadIn.get(group.id) ?? 0 })),
                 invites,
-                unread: { notices, messages: 0 },
+                unread: { notices, messages: [...unreadIn.values()].reduce((sum, count) => sum + count, 0) },
             };
         },
     );
