@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { timestamp } from "./fields.js";
+import { line, timestamp } from "./fields.js";
 
 export const NOTICE_TYPES = [
     "reminder_24h",
@@ -24,4 +24,13 @@ export const noticeReply = z.object({
     round: z.number().nullable().describe("For a reminder: how often its event's start had moved."),
     silent: z.boolean().describe("True when you have switched this type off, so no banner is due."),
     created_at: timestamp,
+});
+
+export const preferencesReply = z.object(Object.fromEntries(NOTICE_TYPES.map((type) => [type, z.boolean()])));
+
+export const preferencesInput = preferencesReply.partial();
+
+export const deviceInput = z.object({
+    token: line("a device token", { min: 1, max: 255 }),
+    platform: z.enum(["ios", "android", "web"], "Choose ios, android or web."),
 });

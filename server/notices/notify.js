@@ -20,17 +20,14 @@ export async function createNotices(tx, notices) {
             .insertInto("notices")
             .values(batch.map((notice) => toRow(notice, tx.now)))
             .onConflict((conflict) => conflict.doNothing())
-            .returning(["id", "type"])
+            .returning(["id", "user_id", "type"])
             .execute();
         if (created.length === 0) continue;
         await queueMailFor(
             tx,
             created.filter(({ type }) => MAILED_TYPES.includes(type)),
         );
-        tx.announce(
-            "notices",
-            created.map(({ id }) => id),
-        );
+        tx.announce("noticesCreated", created);
     }
 }
 

@@ -1,0 +1,66 @@
+import * as z from "zod";
+import { statusAt } from "./events.js";
+import { id, timestamp } from "./fields.js";
+import { DAY, describeMoment, HOUR, MINUTE, shifted, zoneCity } from "./time.js";
+
+/** `lead` is elapsed time before the start. After a move, one that went out is repeated only `rest` later. */
+const REMINDERS = [
+    { type: "reminder_24h", lead: DAY, rest: 12 * HOUR, catchesUp: false },
+    { type: "reminder_1h", lead: HOUR, rest: HOUR, catchesUp: true },
+];
+
+export const REMINDER_TYPES = REMINDERS.map(({ type }) => type);
+
+export const MINUTES_BETWEEN_RUNS = 5;
+
+/** iOS keeps 64 scheduled notifications for an app, and drops the rest. */
+export const PLAN_LENGTH = 60;
+
+/**
+ * The reminders that one person still has coming for one event, as `{ type, at }` in order. The first
+ * is due if its time has come. `expectedSince` is when they became Going or Maybe, and `sentAt` maps a
+ * type to when it last went out.
+ */
+export function planReminders(event, { expectedSince, sentAt }, now) {
+    if (!expectedSince || statusAt(event, now) !== "scheduled" || event.starts_at <= now) return [];
+
+    const owed = REMINDERS.flatMap(({ type, lead, rest, catchesUp }) => {
+        const at = shifted(event.starts_at, -lead);
+        const isInTime = catchesUp || (expectedSince <= at && event.scheduled_at <= at);
+        // By the minute, or the job's own milliseconds would make a move of one hour fall short.
+        const isFresh =
+            !sentAt[type] || (event.scheduled_at < at && shifted(wholeMinute(sentAt[type]), rest) <= at);
+        return isInTime && isFresh ? [{ type, at }] : [];
+    });
+    const latestDue = owed.findLastIndex(({ at }) => at <= now);
+    return owed.slice(Math.max(latestDue, 0));
+}
+
+const wholeMinute = (time) => shifted(time, -(Date.parse(time) % MINUTE));
+
+/** When the job next runs, and so when a reminder that is already due goes out. */
+export function nextRun(now) {
+    const interval = MINUTES_BETWEEN_RUNS * MINUTE;
+    return shifted(now, interval - (Date.parse(now) % interval));
+}
+
+/** It never says "tomorrow" or "in an hour", so it is true whenever it is read. */
+export function reminderText({ title, starts_at, tz, location }) {
+    const start = `${title} starts ${describeMoment(starts_at, tz)} (${zoneCity(tz)} time).`;
+    return location ? `${start} Where: ${location}` : start;
+}
+
+/** The same for a reminder in the plan and for its notice, so that a phone shows only one of the two. */
+export const reminderKey = ({ target_id, type, round }) => `${type}:${target_id}:${round}`;
+
+export const planQuery = z.object({ event_id: id.optional() });
+
+export const plannedReminderReply = z.object({
+    type: z.enum(REMINDER_TYPES),
+    target_type: z.literal("event"),
+    target_id: z.string(),
+    round: z.number(),
+    at: timestamp,
+    title: z.string(),
+    body: z.string(),
+});
