@@ -28,7 +28,7 @@ const step = fc.record({
     minutesMoved: fc.constantFrom(-1500, -300, -30, 5, 30, 60, 75, 300, 720, 800, 1440),
     minutesPassing: fc.constantFrom(1, 4, 5, 5, 10, 15, 30, 55),
     overlappingRuns: fc.constantFrom(0, 1, 1, 1, 1, 3),
-    downtime: fc.nat(149).map((roll) => (roll === 0 ? 25 * HOUR : 0)),
+    isDown: fc.nat(99).map((roll) => roll === 0),
 });
 
 const timesOf = (start) => ({
@@ -69,7 +69,9 @@ test("a random month sends exactly the reminders that an independent model does"
     }
 
     for (const next of fc.sample(step, { seed: 5, numRuns: 3000, unbiased: true })) {
-        t.mock.timers.tick(next.minutesPassing * MINUTE + next.downtime);
+        // An outage lasts until about the newest event's start, so that it swallows one reminder or both.
+        if (next.isDown) t.mock.timers.setTime(Math.max(Date.now(), events.at(-1).model.start - 50 * MINUTE));
+        t.mock.timers.tick(next.minutesPassing * MINUTE);
         const now = Date.now();
         if (now > FIRST_DAY + 31 * DAY) break;
         await act(next, now);
