@@ -36,28 +36,37 @@ export function createGroupCommit(connection) {
         }
     }
 
-    async function commitBatch() {
+    /** Commits the first write of `queue`, and as many after it as there is time for. */
+    async function commitBatch(queue) {
         const deadline = performance.now() + BATCH_MILLISECONDS;
+        try {
+            begin.run();
+        } catch (error) {
+            for (const { reject } of queue.splice(0)) reject(error);
+            return;
+        }
+
         const taken = [];
         const outcomes = [];
         try {
-            begin.run();
             do {
-                taken.push(waiting.shift());
+                taken.push(queue.shift());
                 outcomes.push(await attempt(taken.at(-1)));
-            } while (waiting.length > 0 && performance.now() < deadline);
+            } while (queue.length > 0 && performance.now() < deadline);
             commit.run();
             for (const settle of outcomes) settle();
         } catch (error) {
             if (connection.inTransaction) rollback.run();
-            for (const { reject } of taken.length > 0 ? taken : waiting.splice(0)) reject(error);
+            if (taken.length === 1) return taken[0].reject(error);
+            // Which write was too much is not known, so each gets a transaction of its own.
+            for (const write of taken) await commitBatch([write]);
         }
     }
 
     async function drain() {
         while (waiting.length > 0) {
             await setImmediate();
-            batch = commitBatch();
+            batch = commitBatch(waiting);
             await batch;
         }
         draining = undefined;

@@ -1,5 +1,6 @@
-import { Kysely, PostgresDialect } from "kysely";
+import { CompiledQuery, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
+import { isOutage } from "./outage.js";
 
 const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
@@ -7,13 +8,31 @@ const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const LOST_RACE = new Set(["40P01", "23503", "23505"]);
 const TRIES = 4;
 
-export function openPostgres(url, log) {
-    const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000, types: likeSqlite() });
-    // Without these listeners a dropped connection would end the process.
-    pool.on("error", () => {});
-    pool.on("connect", (client) => client.on("error", (err) => log.warn({ err }, "PostgreSQL hung up")));
+/** Each running server keeps one connection open under this name. */
+export const LISTENER_NAME = "turnout-listener";
 
-    const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+export const connectionOptions = (url) => ({
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    types: likeSqlite(),
+});
+
+export function createPool(url, max) {
+    const pool = new pg.Pool({ ...connectionOptions(url), max });
+    // Without these listeners a dropped connection would end the process. The query that it fails says so.
+    pool.on("error", () => {});
+    pool.on("connect", (client) => client.on("error", () => {}));
+    return pool;
+}
+
+export function openPostgres(url) {
+    const pool = createPool(url, 10);
+    // A server that vanishes in the middle of a write must not keep its locks.
+    const onCreateConnection = (connection) =>
+        connection.executeQuery(CompiledQuery.raw("set idle_in_transaction_session_timeout = '60s'"));
+    const db = new Kysely({ dialect: new PostgresDialect({ pool, onCreateConnection }) });
     const inTurn = createQueues();
 
     async function transact(work, triesLeft = TRIES) {
@@ -28,7 +47,6 @@ export function openPostgres(url, log) {
     return {
         dialect: "postgres",
         db,
-        pool,
         transaction: (work, queue) => (queue ? inTurn(queue, () => transact(work)) : transact(work)),
         close: () => db.destroy(),
     };
@@ -43,14 +61,18 @@ function likeSqlite() {
     return types;
 }
 
-/** Writes that want the same row lock wait here, where they do not each hold one of the pool's connections. */
+/**
+ * Writes that want the same row lock wait here, where they do not each hold one of the pool's connections.
+ * An outage fails the whole queue at once, or each would wait out a timeout of its own in turn.
+ */
 function createQueues() {
     const lastInQueue = new Map();
     return (key, task) => {
-        const result = (lastInQueue.get(key) ?? Promise.resolve()).then(task);
-        const leave = () => lastInQueue.get(key) === turn && lastInQueue.delete(key);
-        const turn = result.then(leave, leave);
-        lastInQueue.set(key, turn);
+        const previous = lastInQueue.get(key) ?? Promise.resolve();
+        const result = previous.then(task, (error) => (isOutage(error) ? Promise.reject(error) : task()));
+        const leave = () => lastInQueue.get(key) === result && lastInQueue.delete(key);
+        lastInQueue.set(key, result);
+        result.then(leave, leave);
         return result;
     };
 }

@@ -14,12 +14,15 @@ export function openSqlite(file) {
     // Set on every open: a WAL file reopens as NORMAL, which can lose the last commits in a power cut.
     connection.pragma("synchronous = FULL");
     connection.pragma("foreign_keys = ON");
+    // Gives the space back after a large write, or a long backup, has made the log grow.
+    connection.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
 
     const run = createRunner(connection);
     const commits = createGroupCommit(connection);
     const writer = kyselyOn(run, () => undefined);
     return {
         dialect: "sqlite",
+        connection,
         // Reads share the one connection, so they wait out a transaction in order to see only what is committed.
         db: kyselyOn(run, commits.settled),
         transaction: (work) => commits.add(() => work(writer)),

@@ -1,14 +1,16 @@
 import { EventEmitter } from "node:events";
+import { Refusal } from "../../contract/errors.js";
 import { currentTime } from "../../contract/time.js";
+import { createBackground } from "../jobs/background.js";
 import { migrate } from "./migrate.js";
 
 /**
  * Opens the database, brings it up to date, and gives the two ways to use it. Both hand out a context,
  * `{ db, now }`, which rules and queries take as their first argument.
  */
-export async function openStore({ databaseUrl, sqliteFile }, log) {
+export async function openStore({ databaseUrl, sqliteFile }, log, background = createBackground(log)) {
     const database = databaseUrl
-        ? (await import("./postgres.js")).openPostgres(databaseUrl, log)
+        ? (await import("./postgres.js")).openPostgres(databaseUrl)
         : (await import("./sqlite.js")).openSqlite(sqliteFile);
     try {
         await migrate(database);
@@ -17,8 +19,22 @@ export async function openStore({ databaseUrl, sqliteFile }, log) {
         throw error;
     }
 
-    const committed = new EventEmitter({ captureRejections: true });
-    committed.on("error", (err) => log.error({ err }, "A listener failed after a commit"));
+    const committed = new EventEmitter();
+    let isClosed = false;
+
+    async function commitAndAnnounce(work, queue) {
+        if (isClosed) throw new Refusal("unavailable");
+        let announcements;
+        const result = await database.transaction((db) => {
+            announcements = [];
+            const announce = (topic, news) => announcements.push([topic, news]);
+            return work({ db, now: currentTime(), announce });
+        }, queue);
+        for (const [topic, news] of announcements) {
+            for (const listener of committed.rawListeners(topic)) background.run(() => listener(news));
+        }
+        return result;
+    }
 
     return {
         database,
@@ -32,17 +48,17 @@ export async function openStore({ databaseUrl, sqliteFile }, log) {
          * Runs `work(tx)` in one transaction. It may be run again after a lost race, so it reaches the
          * world only through `tx.announce(topic, news)`. Writes that lock one row name it as their `queue`.
          */
-        async write(work, { queue } = {}) {
-            let announcements;
-            const result = await database.transaction((db) => {
-                announcements = [];
-                const announce = (topic, news) => announcements.push([topic, news]);
-                return work({ db, now: currentTime(), announce });
-            }, queue);
-            for (const [topic, news] of announcements) committed.emit(topic, news);
+        write(work, { queue } = {}) {
+            const result = commitAndAnnounce(work, queue);
+            // Closing waits for it, also when its client has hung up. A failure is the caller's to report.
+            background.run(() => result.catch(() => {}));
             return result;
         },
 
-        close: database.close,
+        async close() {
+            await background.idle();
+            isClosed = true;
+            await database.close();
+        },
     };
 }

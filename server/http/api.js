@@ -25,16 +25,18 @@ export async function api(app) {
         reply.headers(HEADERS);
         const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
         const session = token && (await findSession(app.store, token));
-        if (session) {
-            request.userId = session.user_id;
-            request.sessionHash = session.token_hash;
-        } else if (!request.routeOptions.config.public) {
-            throw new Refusal("unauthorized");
-        }
+        if (!session) return;
+        request.userId = session.user_id;
+        request.sessionHash = session.token_hash;
+    });
+    // After the rate limit, so that a bad token counts against its address, and before the body is read.
+    app.addHook("preParsing", async (request) => {
+        if (!request.userId && !request.routeOptions.config.public) throw new Refusal("unauthorized");
     });
 
     await app.register(rateLimit, {
         timeWindow: 10_000,
+        cache: 50_000,
         // A whole venue can share one address.
         max: (request) => (request.userId ? 500 : 1000),
         keyGenerator: (request) => request.userId ?? normalizeIP(request.ip),

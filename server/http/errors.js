@@ -1,7 +1,8 @@
 import { ERRORS, Refusal } from "../../contract/errors.js";
+import { isOutage } from "../db/outage.js";
 
 /** Turns whatever a request or a socket event threw into what its sender is told. */
-export function toRefusal(error, log) {
+export function toRefusal(error, log, request = undefined) {
     if (error instanceof Refusal) return error;
     if (error.validationContext === "params") return new Refusal("not_found");
     if (error.validation) return Refusal.invalid(messagesByField(error));
@@ -10,12 +11,12 @@ export function toRefusal(error, log) {
     if (error.statusCode >= 400 && error.statusCode < 500) {
         return Refusal.invalid({ body: "The request could not be read." });
     }
-    log.error({ err: error }, "A request failed");
-    return new Refusal("internal");
+    log.error({ err: error, req: request }, "A request failed");
+    return new Refusal(isOutage(error) ? "unavailable" : "internal");
 }
 
 export function sendRefusal(error, request, reply) {
-    const refusal = toRefusal(error, request.log);
+    const refusal = toRefusal(error, request.log, request);
     return reply.code(ERRORS[refusal.code][0]).type("application/json").send(JSON.stringify(refusal));
 }
 

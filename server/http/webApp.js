@@ -32,7 +32,7 @@ export async function webApp(app) {
     });
 
     app.setNotFoundHandler((request, reply) => {
-        const isScreen = request.method === "GET" && !/^\/api\/|^[^?]*\./.test(request.url);
+        const isScreen = ["GET", "HEAD"].includes(request.method) && !/^\/api\/|^[^?]*\./.test(request.url);
         if (!isScreen) throw new Refusal("not_found");
         return reply.sendFile("index.html");
     });

@@ -11,3 +11,9 @@ export function emitToUsers(io, userIds, name, ...payload) {
     // To Socket.IO, no rooms means everyone.
     if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(name, ...payload);
 }
+
+/** Whether the user has a socket on this server. */
+export const isConnectedHere = (io, userId) => io.sockets.adapter.rooms.has(userRoom(userId));
+
+/** For news that every server hears and passes on to its own sockets. */
+export const emitHere = (io, userIds, name, ...payload) => emitToUsers(io.local, userIds, name, ...payload);

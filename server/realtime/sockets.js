@@ -1,42 +1,78 @@
 import { Server } from "socket.io";
 import { Refusal } from "../../contract/errors.js";
-import { noticeReply } from "../../contract/notices.js";
 import { findSession } from "../accounts/sessions.js";
 import { toRefusal } from "../http/errors.js";
-import { presentNotice, selectNoticeViews } from "../notices/views.js";
 import { attachEventFeed } from "./eventFeed.js";
+import { sendNotices } from "./noticeFeed.js";
 import { emitToUsers, sessionRoom, userRoom } from "./rooms.js";
+
+const NO_PEERS = { tell() {}, close() {} };
 
 /** Adds `app.io`, whose sockets carry `data.userId`, and passes on to them what transactions announce. */
 export async function attachRealtime(app) {
-    const { store } = app;
-    const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 32 * 1024 });
+    const { store, background, closing } = app;
+    const io = new Server(app.server, {
+        serveClient: false,
+        maxHttpBufferSize: 32 * 1024,
+        connectTimeout: 10_000,
+        allowRequest: (_, answer) => answer(null, !closing.aborted),
+    });
+    const peers = app.settings.databaseUrl ? await (await import("./peers.js")).joinPeers(io, app) : NO_PEERS;
     app.decorate("io", io);
-    app.addHook("preClose", async () => {
-        io.engine.close();
+
+    // Cut off rather than told to leave, so that the apps connect again by themselves.
+    closing.addEventListener("abort", () => io.engine.close());
+    app.addHook("onClose", async () => {
+        await background.idle();
+        await peers.close();
     });
 
-    io.use(async (socket, next) => {
-        try {
-            const { token } = socket.handshake.auth;
-            const session = typeof token === "string" && (await findSession(store, token));
-            if (!session) throw new Refusal("unauthorized");
-            socket.data.userId = session.user_id;
-            socket.join([userRoom(session.user_id), sessionRoom(session.token_hash)]);
-            next();
-        } catch (error) {
-            const refusal = toRefusal(error, app.log);
-            next(Object.assign(new Error(refusal.message), { data: refusal.toJSON() }));
-        }
+    admitSignedIn(app);
+    store.committed.on("sessionEnded", (tokenHash) => {
+        // The adapter takes the local sockets last, after a round trip to the database.
+        for (const servers of [io.local, io]) servers.in(sessionRoom(tokenHash)).disconnectSockets(true);
     });
-
-    store.committed.on("sessionEnded", (tokenHash) => io.in(sessionRoom(tokenHash)).disconnectSockets(true));
     store.committed.on("refresh", (userIds) => emitToUsers(io, userIds, "refresh"));
-    store.committed.on("notices", async (ids) => {
-        const notices = await selectNoticeViews(store.read().db).where("notices.id", "in", ids).execute();
-        for (const row of notices) {
-            emitToUsers(io, [row.user_id], "notice:new", noticeReply.parse(presentNotice(row)));
-        }
-    });
-    attachEventFeed(app);
+
+    const news = {
+        tell: peers.tell,
+        onTold: (topic, listener) => io.on(topic, (told) => background.run(() => listener(told))),
+        /** Calls the listener on every server, whichever of them committed. */
+        onEveryServer(topic, listener) {
+            store.committed.on(topic, (committed) => peers.tell(topic, committed));
+            store.committed.on(topic, listener);
+            news.onTold(topic, listener);
+        },
+    };
+    news.onEveryServer("notices", (ids) => sendNotices(app, ids));
+    attachEventFeed(app, news);
+}
+
+function admitSignedIn({ io, store, background, log }) {
+    function sessionOf(socket) {
+        const { token } = socket.handshake.auth;
+        return typeof token === "string" && findSession(store, token);
+    }
+
+    io.use((socket, next) =>
+        background.run(async () => {
+            try {
+                const session = await sessionOf(socket);
+                if (!session) throw new Refusal("unauthorized");
+                socket.data.userId = session.user_id;
+                socket.join([userRoom(session.user_id), sessionRoom(session.token_hash)]);
+                next();
+            } catch (error) {
+                const refusal = toRefusal(error, log);
+                next(Object.assign(new Error(refusal.message), { data: refusal.toJSON() }));
+            }
+        }),
+    );
+
+    // A sign-out during the handshake found no socket to close.
+    io.on("connection", (socket) =>
+        background.run(async () => {
+            if (!(await sessionOf(socket))) socket.disconnect(true);
+        }),
+    );
 }
