@@ -96,6 +96,7 @@ export const eventReply = z.object({
         .describe("What has changed since you answered."),
     can_manage: z.boolean(),
     has_joined: z.boolean(),
+    is_removed: z.boolean().describe("An organizer removed you, so you cannot answer."),
     is_member: z.boolean().describe("Whether you belong to its group."),
     thread_id: z.string(),
 });

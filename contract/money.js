@@ -23,6 +23,11 @@ const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}(?:([.,])(?:\d{2}\2)*\d{3})(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const THOUSAND_OR_FRACTION = /^([1-9]\d{0,2})[.,](\d{3})$/;
 
+const SYMBOL = "(?:[A-Z]{0,2}[$¥]|[€£₹₦₩₪₺₽₴₱₫฿])";
+// Only at the ends: between digits, as in "15€50", a symbol stands for the decimal mark.
+const DECORATION = new RegExp(`^${SYMBOL}|${SYMBOL}$|[.,]-$`, "g");
+const THOUSANDS_GAP = /(\d)[\s'’](?=\d{3}(?!\d))/g;
+
 /** Reads an amount as people type it ("15", "15,50", "£1,250.00"), as `{ cents }` or `{ problem }`. */
 export function parseAmount(typed, currency) {
     const decimals = decimalsOf(currency);
@@ -30,7 +35,10 @@ export function parseAmount(typed, currency) {
         .normalize("NFKC")
         .toUpperCase()
         .replace(currency, "")
-        .replace(/[\s'’$€£¥₹₦₩₪₺₽₴₱]|[.,]-\s*$/g, "");
+        .trim()
+        .replace(DECORATION, "")
+        .trim()
+        .replace(THOUSANDS_GAP, "$1");
 
     const unclear = decimals > 0 && THOUSAND_OR_FRACTION.exec(text);
     if (unclear && !(decimals === 3 && text.includes("."))) {

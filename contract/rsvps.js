@@ -16,6 +16,16 @@ export const answerInput = z.object({ status: answer });
 /** Places that can be given out now. Below zero only after the capacity was lowered. */
 export const freePlaces = (capacity, going) => (capacity === null ? Infinity : capacity - going);
 
+/** How many of those who wait would move to Going at this capacity. */
+export const promotionsAt = (capacity, { going, waitlist }) =>
+    Math.max(0, Math.min(freePlaces(capacity, going), waitlist));
+
+/** Going, from someone who already waits, must not cost them their place. */
+export const isRepeat = (previous, answer) =>
+    previous?.status === answer || (previous?.status === "waitlist" && answer === "going");
+
+export const isPastDeadline = (event, now) => event.rsvp_closes_at !== null && event.rsvp_closes_at <= now;
+
 export const countsReply = z.object({
     going: z.number(),
     maybe: z.number(),
@@ -52,4 +62,18 @@ export const attendeeReply = person.extend({
 export const attendeesReply = pageOf(attendeeReply).extend({
     paid_total_cents: z.number().optional(),
     checked_in_total: z.number().optional(),
+    paid_not_going_total: z.number().optional(),
+});
+
+export const unansweredQuery = pageQuery.extend({ q: searchText });
+
+export const unansweredReply = pageOf(
+    person.extend({
+        user_id: z.string().nullable().describe("Null for an emailed invite, whose name is its address."),
+        is_invited: z.boolean().describe("They have an invite that they have not accepted."),
+        sees_event: z.boolean().describe("Only then can an organizer answer for them."),
+    }),
+).extend({
+    total: z.number().describe("Whatever the search."),
+    next_nudge_at: timestamp.nullable().describe("Null when a nudge can be sent now."),
 });

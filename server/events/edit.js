@@ -1,6 +1,6 @@
 import { Refusal } from "../../contract/errors.js";
 import { changedDetails } from "../../contract/events.js";
-import { describeSpan, zoneCity } from "../../contract/time.js";
+import { decimalsOf } from "../../contract/money.js";
 import { keepInterestedAsGuests } from "../access/guests.js";
 import { settleLostAccess } from "../access/loss.js";
 import { eventScope } from "../access/scopes.js";
@@ -9,16 +9,12 @@ import { expireInvites } from "../invites/expiry.js";
 import { notify } from "../notices/notify.js";
 import { refreshEveryoneIn } from "../realtime/refresh.js";
 import { listInterested } from "../rsvps/answers.js";
+import { totalsOf } from "../rsvps/attendees.js";
 import { followEventTimes } from "../rsvps/times.js";
 import { fillFreePlaces } from "../rsvps/waitlist.js";
+import { DETAIL_IN_WORDS, recordChanges } from "./changes.js";
 import { checkDetails, derivedColumns } from "./create.js";
 import { requireScheduled } from "./lock.js";
-
-const DETAIL_IN_WORDS = {
-    title: (event) => event.title,
-    time: (event) => `${describeSpan(event)} (${zoneCity(event.tz)} time)`,
-    location: (event) => event.location || "not set",
-};
 
 /** Applies `edits` to the locked event, and all that follows from them. */
 export async function editEvent(tx, previous, edits, editorId) {
@@ -29,11 +25,16 @@ export async function editEvent(tx, previous, edits, editorId) {
     const edited = { ...previous, ...edits };
     const group = edited.group_id ? await findGroup(tx, edited.group_id) : undefined;
     checkDetails(edited, { group, now: tx.now, previous });
+    await checkCurrency(tx, previous, edited.currency);
 
     const changed = changedDetails(previous, edited);
     const hasMoved = edited.starts_at !== previous.starts_at;
     const isNarrowed = reachOf(edited) < reachOf(previous);
-    if (isNarrowed) await keepInterestedAsGuests(tx, [previous.id]);
+    if (isNarrowed) {
+        await keepInterestedAsGuests(tx, [previous.id]);
+        // Now, so that it reaches those who are about to lose sight of it.
+        await refreshEveryoneIn(tx, eventScope(previous.id));
+    }
 
     const event = await tx.db
         .updateTable("events")
@@ -76,11 +77,11 @@ export async function cancelEvent(tx, event, editorId) {
 
 const reachOf = ({ visibility, audience }) => (visibility === "open" ? 2 : Number(audience === "group"));
 
-function recordChanges(previous, changed, now) {
-    if (changed.length === 0) return previous.changes;
-    const kept = JSON.parse(previous.changes ?? "[]").filter(({ detail }) => !changed.includes(detail));
-    const added = changed.map((detail) => ({ detail, was: DETAIL_IN_WORDS[detail](previous), at: now }));
-    return JSON.stringify([...kept, ...added]);
+/** Amounts are stored in the minor unit, so 15.00 in pounds would become 1,500 in yen. */
+async function checkCurrency({ db }, previous, currency) {
+    if (decimalsOf(currency) === decimalsOf(previous.currency)) return;
+    if ((await totalsOf(db, previous.id)).paid_total_cents === 0) return;
+    throw Refusal.invalid({ currency: `Payments are recorded in ${previous.currency}. Clear them first.` });
 }
 
 async function tellInterested(tx, event, editorId, body) {

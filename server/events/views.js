@@ -2,10 +2,11 @@ import { sql } from "kysely";
 import { Refusal } from "../../contract/errors.js";
 import { statusAt } from "../../contract/events.js";
 import { FORMER_MEMBER } from "../../contract/words.js";
-import { isMemberOf, joinedEvent, organizesEvent, seesEvent } from "../access/policy.js";
+import { barredFromEvent, isMemberOf, joinedEvent, organizesEvent, seesEvent } from "../access/policy.js";
 import { prepared } from "../db/prepared.js";
 import { countsOf } from "../rsvps/counts.js";
 import { waitlistPosition } from "../rsvps/waitlist.js";
+import { changesSince } from "./changes.js";
 
 /** The events that this person sees, with their own standing in each. Lists add conditions to it. */
 export const selectEventViews = (db, userId) =>
@@ -27,6 +28,7 @@ export const selectEventViews = (db, userId) =>
             waitlistPosition.as("position"),
             organizesEvent(userId).as("can_manage"),
             joinedEvent(userId).as("has_joined"),
+            barredFromEvent(userId).as("is_removed"),
             isMemberOf(sql.ref("events.group_id"), userId).as("is_member"),
         ])
         .where(seesEvent(userId));
@@ -43,15 +45,13 @@ export const presentEvent = (row, now) => ({
         paid: row.paid,
         paid_cents: row.paid_cents,
     },
-    changes: changesSinceAnswer(row),
+    changes: changesSince(row.answered_at, row),
     can_manage: Boolean(row.can_manage),
     has_joined: Boolean(row.has_joined),
+    is_removed: Boolean(row.is_removed),
     is_member: Boolean(row.is_member),
     thread_id: row.id,
 });
-
-const changesSinceAnswer = ({ changes, answered_at }) =>
-    changes && answered_at ? JSON.parse(changes).filter(({ at }) => at > answered_at) : [];
 
 const selectEventView = prepared((db, { id, userId }) =>
     selectEventViews(db, userId).where("events.id", "=", id),

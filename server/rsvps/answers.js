@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { Refusal } from "../../contract/errors.js";
-import { EXPECTED, freePlaces, INTERESTED } from "../../contract/rsvps.js";
+import { EXPECTED, freePlaces, INTERESTED, isPastDeadline, isRepeat } from "../../contract/rsvps.js";
 import { joinedEvent } from "../access/policy.js";
 import { eventScope, requireSight } from "../access/scopes.js";
 import { inBatches } from "../db/batches.js";
@@ -38,16 +38,12 @@ export async function answerEvent(tx, eventId, userId, answer) {
 
     const previous = await findRsvp(tx, eventId, userId);
     if (isRepeat(previous, answer)) return;
-    const isClosed = event.rsvp_closes_at !== null && event.rsvp_closes_at <= tx.now;
-    if (isClosed && answer !== "not_going" && !standing.organizes) throw new Refusal("rsvp_closed");
+    const isClosed = isPastDeadline(event, tx.now) && !standing.organizes;
+    if (isClosed && answer !== "not_going") throw new Refusal("rsvp_closed");
 
     const status = await recordAnswer(tx, event, { userId, answer, previous });
     await tellOrganizers(tx, event, { userId, status, previous });
 }
-
-/** Going, from someone who already waits, must not cost them their place. */
-export const isRepeat = (previous, answer) =>
-    previous?.status === answer || (previous?.status === "waitlist" && answer === "going");
 
 /** Stores a changed answer to the locked event and moves the queue. Returns the status that it got. */
 export async function recordAnswer(tx, event, { userId, answer, previous }) {
@@ -83,8 +79,15 @@ export async function dropAnswers(tx, event, rsvps) {
         await tx.db.deleteFrom("rsvps").where(isDropped).where("paid", "=", false).execute();
         await tx.db
             .updateTable("rsvps")
-            .set({ status: "not_going", promoted_at: null, expected_since: null, remind_at: null })
+            .set({
+                status: "not_going",
+                updated_at: tx.now,
+                promoted_at: null,
+                expected_since: null,
+                remind_at: null,
+            })
             .where(isDropped)
+            .where("status", "<>", "not_going")
             .execute();
     }
     await countMoves(

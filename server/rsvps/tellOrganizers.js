@@ -13,12 +13,22 @@ const ANSWER_IN_WORDS = {
     not_going: "is not going to",
 };
 
+const organizersOf = (eventId, groupId) => sql`(
+    select host_id as user_id from events where id = ${eventId} and host_id is not null
+    union select user_id from group_members where group_id = ${groupId} and role <> 'member')`;
+
+/** Payments and check-ins are private, so only the organizers' apps and that person's read them again. */
+export async function refreshOrganizersAnd(tx, event, userId) {
+    const { rows } =
+        await sql`select user_id from ${organizersOf(event.id, event.group_id)} organizers`.execute(tx.db);
+    tx.announce("refresh", [userId, ...rows.map(({ user_id }) => user_id)]);
+}
+
 /** Each organizer, with their notice about this event if one is still taking answers in. */
 const selectOrganizers = prepared(
     (db, { eventId, groupId, since }) => sql`
-        select organizers.user_id, notices.id, notices.read, notices.created_at
-        from (select host_id as user_id from events where id = ${eventId} and host_id is not null
-            union select user_id from group_members where group_id = ${groupId} and role <> 'member') organizers
+        select organizers.user_id, notices.id, notices.actor_id, notices.others, notices.read, notices.created_at
+        from ${organizersOf(eventId, groupId)} organizers
         left join notices on notices.user_id = organizers.user_id and notices.type = 'rsvp'
             and notices.target_id = ${eventId} and notices.created_at > ${since}`,
 );
@@ -31,19 +41,20 @@ const foldIntoNotice = prepared((db, { id, body, added }) =>
 );
 
 /** The first answer makes a notice. Those of the next ten minutes fold into it, with no second banner. */
-export async function tellOrganizers(tx, event, { userId, status, previous }) {
+export async function tellOrganizers(tx, event, { userId, status, previous, actorId }) {
     const since = shifted(tx.now, -FOLD_WINDOW);
     const organizers = await selectOrganizers(tx.db, { eventId: event.id, groupId: event.group_id, since });
     const body = `${ANSWER_IN_WORDS[status]} ${event.title}.`;
     const untold = [];
 
     for (const { user_id, ...notice } of organizers) {
-        if (user_id === userId) continue;
+        if (user_id === userId || user_id === actorId) continue;
         if (!notice.id) {
             untold.push(user_id);
             continue;
         }
-        const isCounted = previous && previous.updated_at >= notice.created_at;
+        const isCounted =
+            notice.actor_id === userId || (notice.others > 0 && previous?.updated_at >= notice.created_at);
         await foldIntoNotice(tx.db, { id: notice.id, body, added: isCounted ? 0 : 1 });
         if (notice.read) tx.announce("refresh", [user_id]);
     }

@@ -1,10 +1,11 @@
 import { sql } from "kysely";
+import { Refusal } from "../../contract/errors.js";
 import { statusAt } from "../../contract/events.js";
-import { freePlaces } from "../../contract/rsvps.js";
+import { promotionsAt } from "../../contract/rsvps.js";
 import { describeMoment } from "../../contract/time.js";
 import { eventScope } from "../access/scopes.js";
 import { notify } from "../notices/notify.js";
-import { countMoves } from "./counts.js";
+import { countMoves, countsOf } from "./counts.js";
 import { firstReminderCheck } from "./times.js";
 
 /** For a row of `rsvps` joined to `events`. The latest to join, as in a rush, needs no counting. */
@@ -16,8 +17,8 @@ export const waitlistPosition = sql`case
 
 /** Promotes from the front until nobody waits or no place is free. Every change that frees one ends here. */
 export async function fillFreePlaces(tx, event) {
-    const places = Math.min(freePlaces(event.capacity, event.going_count), event.waitlist_count);
-    if (places <= 0 || statusAt(event, tx.now) !== "scheduled") return;
+    const places = promotionsAt(event.capacity, countsOf(event));
+    if (places === 0 || statusAt(event, tx.now) !== "scheduled") return;
 
     const front = tx.db
         .selectFrom("rsvps")
@@ -54,4 +55,17 @@ export async function fillFreePlaces(tx, event) {
             body: `A place came free. You are going to ${event.title}, ${describeMoment(event.starts_at, event.tz)}.`,
         },
     );
+}
+
+/** The event's `seq` only grows, so its negative is ahead of every place given out so far. */
+export async function moveToFront(tx, event, userId) {
+    await tx.db
+        .updateTable("rsvps")
+        .set({ seq: -event.seq })
+        .where("event_id", "=", event.id)
+        .where("user_id", "=", userId)
+        .where("status", "=", "waitlist")
+        .returning("user_id")
+        .executeTakeFirstOrThrow(() => new Refusal("not_found", "That person is not on the waitlist."));
+    tx.announce("countsChanged", event.id);
 }

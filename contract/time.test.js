@@ -1,0 +1,30 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { describeSpan, fromWallClock, toWallClock } from "./time.js";
+
+test("a local time is read in the event's zone, also on the day the clocks go forward", () => {
+    assert.deepEqual(fromWallClock("2027-03-28T10:00", "Europe/Berlin"), {
+        time: "2027-03-28T08:00:00.000Z",
+    });
+    assert.equal(toWallClock("2027-03-28T08:00:00.000Z", "Asia/Kathmandu"), "2027-03-28T13:45");
+});
+
+test("a local time that the clocks skip is refused with the reason", () => {
+    assert.deepEqual(fromWallClock("2027-03-14T02:30", "America/New_York"), {
+        problem: "There is no 02:30 in New York that day: the clocks go forward.",
+    });
+});
+
+test("a day that does not exist is refused", () => {
+    assert.deepEqual(fromWallClock("2027-02-30T10:00", "UTC"), { problem: "Enter a date and a time." });
+});
+
+test("a span names the second day only past midnight, and the year only when it is another", (t) => {
+    t.mock.timers.enable({ apis: ["Date"], now: Date.parse("2027-01-01T12:00:00Z") });
+    const span = (starts_at, ends_at) => describeSpan({ starts_at, ends_at, tz: "Europe/Berlin" });
+    assert.equal(span("2027-03-05T18:00:00Z", "2027-03-05T19:00:00Z"), "Fri 5 March, 19:00–20:00");
+    assert.equal(
+        span("2027-12-31T21:00:00Z", "2027-12-31T23:30:00Z"),
+        "Fri 31 December, 22:00 – Sat 1 January 2028, 00:30",
+    );
+});
