@@ -47,6 +47,7 @@ const thread = z.object({
 export const inboxThreadReply = thread.extend({ last_message: messageReply.nullable() });
 
 export const threadReply = thread.extend({
+    last_seq: z.number(),
     read_seq: z.number().describe("Messages after this one are new to you."),
     can_send: z.boolean(),
     can_moderate: z.boolean(),

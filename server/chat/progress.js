@@ -30,11 +30,11 @@ export const unreadCount = (user) => sql`case when threads.last_seq > coalesce(r
 
 const selectProgress = prepared(
     (db, { id, userId }) => sql`
-        select ${readSeq} as read_seq, ${unreadCount(userId)} as unread
+        select threads.last_seq, ${readSeq} as read_seq, ${unreadCount(userId)} as unread
         from threads ${joinReads(userId)}
         left join group_members me on me.group_id = threads.id and me.user_id = ${userId}
         where threads.id = ${id}`,
 );
 
 export const findProgress = async ({ db }, id, userId) =>
-    (await selectProgress(db, { id, userId }))[0] ?? { read_seq: 0, unread: 0 };
+    (await selectProgress(db, { id, userId }))[0] ?? { last_seq: 0, read_seq: 0, unread: 0 };

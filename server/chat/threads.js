@@ -56,10 +56,10 @@ const findOtherPerson = ({ db }, id) =>
 export async function viewThread(ctx, id, userId) {
     const thread = await requireThread(ctx, id, userId);
     const other = thread.otherId && (await findOtherPerson(ctx, thread.otherId));
-    const { read_seq, unread } = await findProgress(ctx, id, userId);
+    const progress = await findProgress(ctx, id, userId);
     return {
-        ...presentThread({ ...thread, ...other, unread }, userId),
-        read_seq,
+        ...presentThread({ ...thread, ...other }, userId),
+        ...progress,
         can_send: await canSend(ctx, thread, userId),
         can_moderate: Boolean(thread.organizes),
     };
