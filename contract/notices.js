@@ -1,17 +1,20 @@
 import * as z from "zod";
 import { line, timestamp } from "./fields.js";
 
-export const NOTICE_TYPES = [
-    "reminder_24h",
-    "reminder_1h",
-    "promoted",
-    "change",
-    "invite",
-    "nudge",
-    "rsvp",
-    "message",
-    "task",
-];
+/** Each type of notice, as its toggle and its unsubscribe page name it. */
+export const NOTICE_LABELS = {
+    reminder_24h: "Reminders a day before",
+    reminder_1h: "Reminders an hour before",
+    promoted: "Places from the waitlist",
+    change: "Changes and cancellations",
+    invite: "Invites",
+    nudge: "Nudges to answer",
+    rsvp: "Answers to your events",
+    message: "Messages",
+    task: "Tasks given to you",
+};
+
+export const NOTICE_TYPES = Object.keys(NOTICE_LABELS);
 
 export const noticeReply = z.object({
     id: z.string(),

@@ -52,6 +52,6 @@ export const up = (db) =>
             due_at timestamptz not null,
             created_at timestamptz not null
         );
-        create index mails_due on mails (due_at);
+        create index mails_due on mails (kind, due_at);
         `,
     );
