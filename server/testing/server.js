@@ -13,7 +13,7 @@ import { createTestDatabase } from "./database.js";
 const WEB_STAND_IN = fileURLToPath(new URL("./web", import.meta.url));
 
 /** The real server on loopback, with an in-memory database, or with PostgreSQL when DATABASE_URL is set. */
-export async function startTestServer(variables = {}) {
+export async function startTestServer(variables = {}, { webDir = WEB_STAND_IN } = {}) {
     const dataDir = await mkdtemp(join(tmpdir(), "turnout-"));
     const database = await createTestDatabase();
     const settings = readSettings({ DATA_DIR: dataDir, ...variables });
@@ -21,7 +21,7 @@ export async function startTestServer(variables = {}) {
         ...settings,
         sqliteFile: IN_MEMORY,
         databaseUrl: database.url,
-        webDir: WEB_STAND_IN,
+        webDir,
     });
     const url = await app.listen({ port: 0, host: "127.0.0.1" });
     app.settings.publicUrl = variables.PUBLIC_URL ?? url;

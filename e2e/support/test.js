@@ -1,0 +1,70 @@
+import { fileURLToPath } from "node:url";
+import { test as base, expect } from "@playwright/test";
+import { startTestServer } from "../../server/testing/server.js";
+
+export { expect };
+
+const WEB_BUILD = fileURLToPath(new URL("../../web", import.meta.url));
+
+// The browser logs every refused request and lost connection itself, and tests cause those on purpose.
+const NETWORK_NOISE = /Failed to load resource|WebSocket (connection|is closed)/;
+
+export const test = base.extend({
+    /** The real server with the web build, empty for each test. It has all that a server test's has. */
+    // eslint-disable-next-line no-empty-pattern
+    async server({}, use) {
+        const server = await startTestServer({}, { webDir: WEB_BUILD });
+        await use(server);
+        await server.close();
+    },
+
+    /**
+     * `phone(person, path, options)` opens the app in a browser of its own, signed in unless `person` is null.
+     * The test fails if any page logs an error or a warning, or contacts another host.
+     */
+    async phone({ browser, server }, use) {
+        const contexts = [];
+        const faults = [];
+        await use(async (person, path = "/", options = {}) => {
+            const session =
+                person && JSON.stringify({ state: { token: person.token, userId: person.id }, version: 0 });
+            const localStorage = session ? [{ name: "turnout.session", value: session }] : [];
+            const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
+            const context = await browser.newContext({ baseURL: server.url, storageState, ...options });
+            contexts.push(context);
+            const page = await context.newPage();
+            page.on("pageerror", (error) => faults.push(error.stack));
+            page.on(
+                "request",
+                (request) =>
+                    request.url().includes(server.url) ||
+                    /^data:/.test(request.url()) ||
+                    faults.push(request.url()),
+            );
+            page.on("console", (message) => {
+                const isFault =
+                    ["error", "warning"].includes(message.type()) && !NETWORK_NOISE.test(message.text());
+                if (isFault) faults.push(message.text());
+            });
+            await page.goto(path);
+            return page;
+        });
+        await Promise.all(contexts.map((context) => context.close()));
+        expect(faults).toEqual([]);
+    },
+});
+
+/* Screens further down the stack stay in the page, hidden, so these look only at what shows. */
+
+export const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
+
+export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export const text = (page, words) => page.getByText(words).filter({ visible: true });
+
+export async function signUp(page, name, submitLabel = "Create account") {
+    await field(page, "Your name").fill(name);
+    await field(page, "Email").fill(`${name.toLowerCase().replaceAll(" ", ".")}@example.org`);
+    await field(page, "Password").fill("a long password");
+    await button(page, submitLabel).click();
+}

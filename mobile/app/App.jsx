@@ -1,0 +1,58 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { DialogHost } from "../components/DialogHost";
+import { KeyboardProvider } from "../components/keyboard";
+import { ToastHost } from "../components/ToastHost";
+import { useSession } from "../context/session";
+import { useScheme } from "../hooks/colors";
+import { COLORS } from "../theme";
+import { navigator } from "../utils/navigation";
+import { createLinking } from "./links";
+import { LiveUpdates } from "./LiveUpdates";
+import Navigator from "./Navigator";
+
+SplashScreen.preventAutoHideAsync();
+
+const FONTS = {
+    "SpaceGrotesk-Regular": require("../assets/fonts/SpaceGrotesk-Regular.ttf"),
+    "SpaceGrotesk-Bold": require("../assets/fonts/SpaceGrotesk-Bold.ttf"),
+};
+
+const onPage = (theme, { page }) => ({ ...theme, colors: { ...theme.colors, background: page } });
+const NAVIGATION_THEMES = { light: onPage(DefaultTheme, COLORS.light), dark: onPage(DarkTheme, COLORS.dark) };
+
+const DOCUMENT_TITLE = {
+    formatter: (options, route) => `${options?.title ?? route?.name ?? "Home"} · Turnout`,
+};
+
+export default function App() {
+    const [hasFonts, fontError] = useFonts(FONTS);
+    const [linking] = useState(createLinking);
+    const token = useSession((session) => session.token);
+    const scheme = useScheme();
+    if (!hasFonts && !fontError) return null;
+
+    return (
+        <SafeAreaProvider>
+            <KeyboardProvider>
+                <NavigationContainer
+                    ref={navigator}
+                    linking={linking}
+                    theme={NAVIGATION_THEMES[scheme]}
+                    documentTitle={DOCUMENT_TITLE}
+                    onReady={SplashScreen.hide}
+                >
+                    <Navigator />
+                    {token && <LiveUpdates token={token} />}
+                </NavigationContainer>
+                <DialogHost />
+                <ToastHost />
+                <StatusBar style="auto" />
+            </KeyboardProvider>
+        </SafeAreaProvider>
+    );
+}

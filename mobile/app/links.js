@@ -1,0 +1,12 @@
+import * as Linking from "expo-linking";
+import { serverUrl } from "../utils/serverUrl";
+import { SCREENS, TABS } from "./routes";
+
+const pathsOf = (screens) =>
+    Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+
+/** Opens the server's own links and turnout:// ones, cold or running, with Home underneath. */
+export const createLinking = () => ({
+    prefixes: [Linking.createURL("/"), "turnout://", serverUrl()],
+    config: { initialRouteName: "Main", screens: { Main: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) } },
+});

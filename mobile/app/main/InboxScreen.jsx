@@ -1,0 +1,4 @@
+/** A tab. */
+export default function InboxScreen() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** { id } */
+export default function AttendeesScreen() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** { id }: a thread. */
+export default function ChatScreen() {
+    return null;
+}

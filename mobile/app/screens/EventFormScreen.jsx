@@ -1,0 +1,112 @@
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { blankValues, editsTo, resolverFor, valuesOf } from "../../components/events/eventForm";
+import { WhenFields } from "../../components/events/WhenFields";
+import { FormError, FormField } from "../../components/Form";
+import { VisibilityFields } from "../../components/groups/VisibilityFields";
+import { Header } from "../../components/Header";
+import { Footer, Screen } from "../../components/Screen";
+import { Pending } from "../../components/States";
+import { useIsOnline } from "../../context/connection";
+import { createEvent, editEvent, useEventDetails } from "../../hooks/events";
+import { useDiscardGuard, useSubmit } from "../../hooks/form";
+import { api } from "../../utils/api";
+
+/** Edits the event `id`, or creates one, in the group `groupId` if that is given. */
+export default function EventFormScreen({ navigation, route: { params = {} } }) {
+    const details = useEventDetails(params.id);
+    if (!params.id || details.data)
+        return <EventForm event={details.data} groupId={params.groupId} navigation={navigation} />;
+    return (
+        <Screen scrolls header={<Header title="Edit event" />}>
+            <Pending resource={details} />
+        </Screen>
+    );
+}
+
+function EventForm({ event, groupId, navigation }) {
+    // Edits are judged against the event as it was opened, whatever others save meanwhile.
+    const [opened] = useState(event);
+    const [clientId] = useState(randomUUID);
+    const isOnline = useIsOnline();
+    const form = useForm({
+        defaultValues: opened ? valuesOf(opened) : blankValues(groupId),
+        resolver: resolverFor(opened),
+    });
+    const { control } = form;
+    const markSaved = useDiscardGuard(form);
+
+    const [submit, isBusy] = useSubmit(form, async ({ invite_members, ...details }) => {
+        const { id, group_id } = opened
+            ? await editEvent(opened.id, editsTo(opened, details))
+            : await createEvent({ ...details, client_id: clientId });
+        if (invite_members) await api.post("/invites", { target_type: "event", target_id: id, group_id });
+        markSaved();
+        navigation.popTo("Event", { id });
+    });
+
+    const footer = (
+        <Footer>
+            <FormError control={control} />
+            <Button
+                size="large"
+                label={opened ? "Save changes" : "Create event"}
+                disabled={!isOnline}
+                isBusy={isBusy}
+                onPress={submit}
+            />
+        </Footer>
+    );
+
+    return (
+        <Screen
+            scrolls
+            header={
+                <Header eyebrow={opened?.title ?? "Turnout"} title={opened ? "Edit event" : "New event"} />
+            }
+            footer={footer}
+            offlineNote="Offline. Saving needs a connection, and what you type is kept."
+        >
+            <FormField control={control} name="title" label="Title" onSubmitEditing={submit} />
+            <WhenFields control={control} />
+            <FormField control={control} name="location" label="Location" onSubmitEditing={submit} />
+            <View className="flex-row gap-2.5">
+                <FormField
+                    control={control}
+                    name="capacity"
+                    label="Capacity"
+                    placeholder="No limit"
+                    inputMode="numeric"
+                    className="flex-[5]"
+                />
+                <FormField
+                    control={control}
+                    name="fee_cents"
+                    label="Fee"
+                    placeholder="Free"
+                    inputMode="decimal"
+                    className="flex-[5]"
+                />
+                <FormField
+                    control={control}
+                    name="currency"
+                    label="Currency"
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                    className="flex-[4]"
+                />
+            </View>
+            <VisibilityFields form={form} control={control} event={event} />
+            <FormField
+                control={control}
+                name="description"
+                label="Description"
+                placeholder="What should people know?"
+                multiline
+            />
+        </Screen>
+    );
+}

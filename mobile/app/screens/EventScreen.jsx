@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { EXPECTED } from "../../../contract/rsvps";
+import { ConfirmAddressPrompt } from "../../components/accounts/ConfirmAddressPrompt";
+import { IconButton } from "../../components/Button";
+import { CalendarButton } from "../../components/calendar/CalendarButton";
+import { Card } from "../../components/Card";
+import { DiscussionButton } from "../../components/chat/DiscussionButton";
+import { VisibilityChip } from "../../components/Chip";
+import { EventFacts } from "../../components/events/EventFacts";
+import { Header } from "../../components/Header";
+import { InviteSheet } from "../../components/invites/InviteSheet";
+import { ReminderLine } from "../../components/notices/ReminderLine";
+import { Row } from "../../components/Row";
+import { AnswerBar } from "../../components/rsvps/AnswerBar";
+import { AttendanceCard } from "../../components/rsvps/AttendanceCard";
+import { Screen } from "../../components/Screen";
+import { Pending } from "../../components/States";
+import { Text } from "../../components/Text";
+import { useEventDetails } from "../../hooks/events";
+
+export default function EventScreen({ navigation, route: { params } }) {
+    const details = useEventDetails(params.id);
+    const [isInviting, setInviting] = useState(false);
+    const event = details.data;
+    if (!event) {
+        return (
+            <Screen scrolls header={<Header />}>
+                <Pending resource={details} />
+            </Screen>
+        );
+    }
+
+    const isScheduled = event.status === "scheduled";
+    const scope = { scopeType: "event", scopeId: event.id };
+    const header = (
+        <Header>
+            {event.can_manage && isScheduled && (
+                <>
+                    <IconButton
+                        label="Edit event"
+                        icon="create-outline"
+                        onPress={() => navigation.navigate("EventForm", { id: event.id })}
+                    />
+                    <IconButton label="Invite" icon="share-outline" onPress={() => setInviting(true)} />
+                </>
+            )}
+        </Header>
+    );
+
+    return (
+        <Screen scrolls header={header} footer={<AnswerBar event={event} />}>
+            <View className="gap-1">
+                <View className="flex-row items-center justify-between gap-3">
+                    <Text variant="eyebrow" tone="accent" numberOfLines={1} className="flex-1">
+                        {event.group_name ?? "Event"}
+                    </Text>
+                    <VisibilityChip visibility={event.visibility} />
+                </View>
+                <Text role="heading" aria-level={1} variant="title">
+                    {event.title}
+                </Text>
+            </View>
+            <EventFacts event={event} />
+            <AttendanceCard event={event} />
+            <ReminderLine event={event} />
+            {isScheduled && EXPECTED.includes(event.my_rsvp?.status) && <ConfirmAddressPrompt />}
+            {Boolean(event.description) && <Text selectable>{event.description}</Text>}
+            <View className="flex-row flex-wrap gap-2.5">
+                {isScheduled && <CalendarButton event={event} className="grow" />}
+                {event.has_joined && <DiscussionButton event={event} className="grow" />}
+            </View>
+            {event.has_joined && (
+                <Card className="py-2">
+                    <Row
+                        icon="stats-chart-outline"
+                        title="Polls"
+                        onPress={() => navigation.navigate("Polls", scope)}
+                    />
+                    <Row
+                        icon="checkbox-outline"
+                        title="Tasks"
+                        onPress={() => navigation.navigate("Tasks", scope)}
+                    />
+                </Card>
+            )}
+            <InviteSheet
+                target={{ type: "event", id: event.id, title: event.title }}
+                isOpen={isInviting}
+                onClose={() => setInviting(false)}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,4 @@
+/** { id? } */
+export default function GroupFormScreen() {
+    return null;
+}

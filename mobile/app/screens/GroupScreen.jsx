@@ -1,0 +1,4 @@
+/** { id, tab? } */
+export default function GroupScreen() {
+    return null;
+}

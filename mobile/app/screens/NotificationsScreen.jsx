@@ -1,0 +1,4 @@
+/** No params. */
+export default function NotificationsScreen() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** { scopeType, scopeId } */
+export default function PollFormScreen() {
+    return null;
+}

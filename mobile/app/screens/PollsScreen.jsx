@@ -1,0 +1,4 @@
+/** { scopeType, scopeId } */
+export default function PollsScreen() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** { id } */
+export default function TaskListScreen() {
+    return null;
+}

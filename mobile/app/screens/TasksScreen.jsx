@@ -1,0 +1,4 @@
+/** { scopeType, scopeId } */
+export default function TasksScreen() {
+    return null;
+}

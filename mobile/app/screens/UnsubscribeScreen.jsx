@@ -1,0 +1,4 @@
+/** { token }; needs no session. */
+export default function UnsubscribeScreen() {
+    return null;
+}

@@ -1,0 +1,96 @@
+import { ScrollView, View } from "react-native";
+import { haptics } from "../utils/haptics";
+import { Icon } from "./Icon";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+
+/* Three looks for choosing one of `options`, each `{ value, label }`. `label` names the whole choice. */
+
+function optionProps(option, { value, onChange }, role) {
+    const onPress = () => {
+        haptics.tap();
+        onChange(option.value);
+    };
+    const state = role === "tab" ? "aria-selected" : "aria-checked";
+    return { role, label: option.label, onPress, [state]: option.value === value };
+}
+
+/** Segments on a grey track. An option may have an `icon`, or be `disabled`. */
+export function Segments({ label, options, ...choice }) {
+    return (
+        <View role="radiogroup" aria-label={label} className="flex-row rounded-2xl bg-line p-0.5">
+            {options.map((option) => {
+                const isChosen = option.value === choice.value;
+                const tone = isChosen ? "accent" : "ink";
+                return (
+                    <Tap
+                        key={option.value}
+                        {...optionProps(option, choice, "radio")}
+                        disabled={option.disabled}
+                        className={`min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-[14px] px-2 ${isChosen ? "bg-page" : "bg-transparent"}`}
+                    >
+                        {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
+                        <Text variant="smallStrong" tone={tone} className="shrink text-center">
+                            {option.label}
+                        </Text>
+                    </Tap>
+                );
+            })}
+        </View>
+    );
+}
+
+/** A scrolling row of filters, which runs to the screen's edges. */
+export function Pills({ label, options, ...choice }) {
+    return (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 shrink-0 grow-0">
+            <View role="radiogroup" aria-label={label} className="flex-row gap-1.5 px-4">
+                {options.map((option) => {
+                    const isChosen = option.value === choice.value;
+                    return (
+                        <Tap
+                            key={option.value}
+                            {...optionProps(option, choice, "radio")}
+                            className={`min-h-11 justify-center rounded-full border px-3.5 ${isChosen ? "border-fill bg-fill" : "border-line bg-card"}`}
+                        >
+                            <Text variant="smallStrong" tone={isChosen ? "white" : "ink"}>
+                                {option.label}
+                            </Text>
+                        </Tap>
+                    );
+                })}
+            </View>
+        </ScrollView>
+    );
+}
+
+/** Underlined tabs. An option with `hasNews` gets a red dot. */
+export function Tabs({ label, options, ...choice }) {
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            className="shrink-0 grow-0 border-b border-line"
+            contentContainerClassName="grow"
+        >
+            <View role="tablist" aria-label={label} className="grow flex-row justify-between gap-2">
+                {options.map((option) => {
+                    const isChosen = option.value === choice.value;
+                    return (
+                        <Tap
+                            key={option.value}
+                            {...optionProps(option, choice, "tab")}
+                            label={option.hasNews ? `${option.label}, unread` : option.label}
+                            className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 border-b-2 px-1 ${isChosen ? "border-accent" : "border-transparent"}`}
+                        >
+                            <Text variant="smallStrong" tone={isChosen ? "accent" : "muted"}>
+                                {option.label}
+                            </Text>
+                            {option.hasNews && <View className="size-1.5 rounded-full bg-danger" />}
+                        </Tap>
+                    );
+                })}
+            </View>
+        </ScrollView>
+    );
+}

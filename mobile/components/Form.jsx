@@ -1,0 +1,25 @@
+import { useController, useFormState } from "react-hook-form";
+import { Banner } from "./Banner";
+import { Field } from "./Field";
+
+/** A text field of a react-hook-form. */
+export function FormField({ control, name, ...props }) {
+    const { field, fieldState } = useController({ control, name });
+    const { ref, value, onChange, onBlur } = field;
+    return (
+        <Field
+            ref={ref}
+            value={value ?? ""}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            error={fieldState.error?.message}
+            {...props}
+        />
+    );
+}
+
+/** A refusal that belongs to no field. */
+export function FormError({ control }) {
+    const message = useFormState({ control }).errors.root?.message;
+    return message ? <Banner tone="danger" message={message} /> : null;
+}

@@ -1,0 +1,4 @@
+/** { event, className }: a small outline Button. */
+export function CalendarButton() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** { userId, name }: an IconButton that opens a direct thread; nothing for myself. */
+export function MessageButton() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** { threadId }: fills its parent. */
+export function ThreadView() {
+    return null;
+}

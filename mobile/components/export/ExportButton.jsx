@@ -1,0 +1,4 @@
+/** { event, className }: a primary Button. */
+export function ExportButton() {
+    return null;
+}

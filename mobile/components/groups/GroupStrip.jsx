@@ -1,0 +1,4 @@
+/** { groups }: Home's row of my groups. */
+export function GroupStrip() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** { invites }: Home's invite cards. */
+export function PendingInvites() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** No props. Profile's toggles and permission hint. */
+export function NotificationSettings() {
+    return null;
+}

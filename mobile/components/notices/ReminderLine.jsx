@@ -1,0 +1,4 @@
+/** { event }: when I will be reminded. */
+export function ReminderLine() {
+    return null;
+}

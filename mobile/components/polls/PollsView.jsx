@@ -1,0 +1,4 @@
+/** { scope: { type, id }, canManage }: fills its parent. */
+export function PollsView() {
+    return null;
+}

@@ -1,0 +1,4 @@
+import { homeReply } from "../../contract/home";
+import { useResource } from "./resource";
+
+export const useHome = () => useResource("/home", homeReply);

@@ -1,0 +1,60 @@
+import { Refusal } from "../../contract/errors";
+import { endSession, useSession } from "../context/session";
+import { serverUrl } from "./serverUrl";
+
+const PATIENCE_MILLISECONDS = 30_000;
+
+export const authHeaders = (token = useSession.getState().token) =>
+    token ? { authorization: `Bearer ${token}` } : {};
+
+const unreachable = () =>
+    new Refusal("unreachable", "Cannot reach the server. Check your connection and try again.");
+
+/** Gives the successful Response, or throws a Refusal. `body` is sent as JSON unless it is a form. */
+export async function callServer(method, path, body) {
+    const { token } = useSession.getState();
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const patience = new AbortController();
+    const timer = setTimeout(() => patience.abort(), PATIENCE_MILLISECONDS);
+    const response = await fetch(`${serverUrl()}/api${path}`, {
+        method,
+        headers: { ...authHeaders(token), ...(isJson && { "content-type": "application/json" }) },
+        body: isJson ? JSON.stringify(body) : body,
+        signal: patience.signal,
+    })
+        .catch(() => Promise.reject(unreachable()))
+        .finally(() => clearTimeout(timer));
+    if (response.ok) return response;
+
+    // A proxy's error page has no refusal in it.
+    const { error } = await response.json().catch(() => ({}));
+    if (!error?.code) throw unreachable();
+    if (error.code === "unauthorized" && token === useSession.getState().token) endSession();
+    throw new Refusal(error.code, error.message, error.fields);
+}
+
+async function callForJson(method, path, body, schema) {
+    const response = await callServer(method, path, body);
+    const reply = await response.json().catch(() => Promise.reject(unreachable()));
+    if (!schema) return reply;
+    const checked = schema.safeParse(reply);
+    if (!checked.success)
+        throw new Refusal("internal", "This app and the server do not agree. Update the app.");
+    return checked.data;
+}
+
+/** Each checks the reply against `schema`, when one is given. */
+export const api = {
+    get: (path, schema) => callForJson("GET", path, undefined, schema),
+    post: (path, body, schema) => callForJson("POST", path, body, schema),
+    put: (path, body, schema) => callForJson("PUT", path, body, schema),
+    patch: (path, body, schema) => callForJson("PATCH", path, body, schema),
+    delete: (path, schema) => callForJson("DELETE", path, undefined, schema),
+};
+
+/** Adds the values that are set to a path's query. */
+export function withQuery(path, values) {
+    const given = Object.entries(values).filter(([, value]) => value || value === 0);
+    if (given.length === 0) return path;
+    return `${path}${path.includes("?") ? "&" : "?"}${new URLSearchParams(given)}`;
+}

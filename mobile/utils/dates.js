@@ -1,0 +1,34 @@
+import { DateTime } from "luxon";
+import { currentTime, DAY, HOUR, inZone, MINUTE } from "../../contract/time";
+
+export const deviceZone = () => DateTime.local().zoneName;
+
+/** Whole calendar days from today, in the zone: 0 for today, 1 for tomorrow, -1 for yesterday. */
+export const daysFromToday = (time, zone = deviceZone()) =>
+    Math.round(
+        inZone(time, zone).startOf("day").diff(inZone(currentTime(), zone).startOf("day"), "days").days,
+    );
+
+/** "today", "tomorrow", "in 5 days", "3 days ago" */
+export function describeDay(time, zone) {
+    const days = daysFromToday(time, zone);
+    return (
+        { [-1]: "yesterday", 0: "today", 1: "tomorrow" }[days] ??
+        (days > 0 ? `in ${days} days` : `${-days} days ago`)
+    );
+}
+
+/** "just now", "5 min ago", "2 h ago", "yesterday", "4 Mar" */
+export function describeAge(time) {
+    const age = Date.now() - Date.parse(time);
+    if (age < MINUTE) return "just now";
+    if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
+    if (age < DAY) return `${Math.floor(age / HOUR)} h ago`;
+    return age < 7 * DAY ? describeDay(time) : inZone(time, deviceZone()).toFormat("d LLL");
+}
+
+/** "Fri 12 Mar, 19:00" for a clock reading such as "2027-03-12T19:00". */
+export const describeWallClock = (wallClock) => inZone(wallClock, "utc").toFormat("ccc d LLL, HH:mm");
+
+export const isAheadOrBehind = (time, zone) =>
+    inZone(time, zone).offset !== inZone(time, deviceZone()).offset;
