@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Suspense } from "react";
+import { CrashGuard } from "../components/CrashGuard";
 import { useSession } from "../context/session";
 import MainTabs from "./MainTabs";
 import { SCREENS } from "./routes";
@@ -18,7 +19,9 @@ function SessionGate({ isPublic, children }) {
 }
 
 const screenLayout = ({ route, children }) => (
-    <SessionGate isPublic={SCREENS[route.name]?.isPublic}>{children}</SessionGate>
+    <CrashGuard>
+        <SessionGate isPublic={SCREENS[route.name]?.isPublic}>{children}</SessionGate>
+    </CrashGuard>
 );
 
 /** Another event or group is another screen, so that Back returns to this one. */

@@ -38,7 +38,7 @@ export function List({
             refreshing={isPulled}
             keyboardShouldPersistTaps="handled"
             style={{ flex: 1 }}
-            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom }}
+            contentContainerStyle={{ paddingLeft: 16, paddingRight: 16, paddingBottom }}
             {...props}
         />
     );

@@ -37,3 +37,8 @@ jest.mock("expo-secure-store", () => {
         deleteItemAsync: async (key) => void keychain.delete(key),
     };
 });
+
+// The app talks to a real server, whose replies come outside act(). Tests wait for what they expect.
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

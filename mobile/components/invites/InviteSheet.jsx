@@ -11,8 +11,8 @@ import { Sheet } from "../Sheet";
 export function InviteSheet({ target, isOpen, onClose }) {
     const [link, setLink] = useState();
     const [create, isCreating] = useAction(async () => setLink(await createShareLink(target)));
-    const [copy] = useAction(async () => {
-        await Clipboard.setStringAsync(link.url);
+    const [copy] = useAction(async (url) => {
+        await Clipboard.setStringAsync(url);
         toast.success("Link copied");
     });
     return (
@@ -26,7 +26,7 @@ export function InviteSheet({ target, isOpen, onClose }) {
                         selectTextOnFocus
                         hint="Anyone who holds it can join, for 14 days."
                     />
-                    <Button label="Copy link" icon="copy-outline" onPress={copy} />
+                    <Button label="Copy link" icon="copy-outline" onPress={() => copy(link.url)} />
                 </>
             ) : (
                 <Button label="Create link" icon="link" isBusy={isCreating} onPress={create} />
