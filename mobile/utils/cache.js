@@ -6,8 +6,10 @@ import { useSession } from "../context/session";
 export const { cache } = SWRConfig.defaultValue;
 
 /** Reads again whatever is on screen under these paths, or everything when none is given. */
-export const refresh = (...paths) =>
-    mutate((key) => paths.length === 0 || paths.some((path) => key.startsWith(path)));
+export function refresh(...paths) {
+    const isUnder = (key) => paths.length === 0 || paths.some((path) => key.startsWith(path));
+    return Promise.all([...cache.keys()].filter(isUnder).map((key) => mutate(key)));
+}
 
 /** Puts in what the server has just said. `next` is the value, or a function of the one held. */
 export const remember = (path, next) => mutate(path, next, { revalidate: false });

@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
@@ -14,6 +13,7 @@ import { useIsOnline } from "../../context/connection";
 import { createEvent, editEvent, useEventDetails } from "../../hooks/events";
 import { useDiscardGuard, useSubmit } from "../../hooks/form";
 import { api } from "../../utils/api";
+import { newId } from "../../utils/newId";
 
 /** Edits the event `id`, or creates one, in the group `groupId` if that is given. */
 export default function EventFormScreen({ navigation, route: { params = {} } }) {
@@ -30,7 +30,7 @@ export default function EventFormScreen({ navigation, route: { params = {} } }) 
 function EventForm({ event, groupId, navigation }) {
     // Edits are judged against the event as it was opened, whatever others save meanwhile.
     const [opened] = useState(event);
-    const [clientId] = useState(randomUUID);
+    const [clientId] = useState(() => newId());
     const isOnline = useIsOnline();
     const form = useForm({
         defaultValues: opened ? valuesOf(opened) : blankValues(groupId),
