@@ -6,7 +6,7 @@ import { isMemberOf, wasRemovedFrom } from "../access/policy.js";
 import { recordRemoval } from "../access/removals.js";
 import { eventScope, findStanding } from "../access/scopes.js";
 import { requireScheduled } from "../events/lock.js";
-import { expireInvites } from "../invites/expiry.js";
+import { expireInvites, isPending } from "../invites/expiry.js";
 import { notify } from "../notices/notify.js";
 import { unassignOutsiders } from "../tasks/unassign.js";
 import { dropAnswers, findRsvp, recordAnswer } from "./answers.js";
@@ -97,8 +97,7 @@ async function requireOnList({ db, now }, event, userId) {
         host_id = ${userId}
         or exists (select 1 from rsvps where event_id = events.id and user_id = ${userId})
         or exists (select 1 from event_guests where event_id = events.id and user_id = ${userId})
-        or exists (select 1 from invites where target_id = events.id and user_id = ${userId}
-            and status = 'pending' and expires_at > ${now})
+        or exists (select 1 from invites where target_id = ${event.id} and user_id = ${userId} and ${isPending(now)})
         or ${isMemberOf(event.group_id, userId)}
         or ${wasRemovedFrom(event.id, userId)})`.execute(db);
     if (rows.length === 0) throw new Refusal("not_found", "That person is not on this event's list.");

@@ -1,13 +1,37 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { buildApp } from "../app.js";
+import { createClient } from "../testing/client.js";
+import { fullEvent } from "../testing/fullEvent.js";
 import { answer, createEvent, noticesOf, placesOf } from "../testing/scenes.js";
 import { serverForThisFile } from "../testing/suite.js";
 
 const server = await serverForThisFile();
 const waiting = (count) => Array.from({ length: count }, (_, index) => `waitlist ${index + 1}`);
 
-test("150 answers at once fill 10 places, and those 10 leaving at once promote the first 10", async () => {
-    const [host, ...people] = await server.people(151);
+/**
+ * One server takes an event's writes in turn, which would hide a missing row lock. So on PostgreSQL
+ * every other person calls a second server. An SQLite database has only ever one.
+ */
+async function spreadOverServers(t, people) {
+    if (!server.app.settings.databaseUrl) return people;
+    const app = await buildApp(server.app.settings);
+    t.after(() => app.close());
+    return people.map((person, index) => (index % 2 ? createClient({ app, token: person.token }) : person));
+}
+
+test("20 people who tap for the last place at once get that place and positions 1 to 19", async (t) => {
+    const { host, event } = await fullEvent(server, { places: 1, waiting: 0 });
+    await host.patch(`/events/${event.id}`, { capacity: 2 });
+    const people = await spreadOverServers(t, await server.people(20));
+
+    await Promise.all(people.map((person) => answer(person, event)));
+    assert.deepEqual((await placesOf(people, event)).sort(), ["going", ...waiting(19)].sort());
+});
+
+test("150 answers at once fill 10 places, and those 10 leaving at once promote the first 10", async (t) => {
+    const host = await server.person();
+    const people = await spreadOverServers(t, await server.people(150));
     const event = await createEvent(host, { capacity: 10, visibility: "open" });
 
     const replies = await Promise.all(people.map((person) => answer(person, event)));

@@ -8,6 +8,7 @@ import { presentPerson } from "../accounts/people.js";
 import { KEY, mapPage, pageThrough } from "../db/paging.js";
 import { contains } from "../db/search.js";
 import { requireScheduled } from "../events/lock.js";
+import { isPending } from "../invites/expiry.js";
 import { notify } from "../notices/notify.js";
 import { refreshOrganizersAnd } from "./tellOrganizers.js";
 
@@ -15,8 +16,7 @@ const NUDGE_INTERVAL = 12 * HOUR;
 const BY_NAME = { by: { "unanswered.name_order": KEY.text, "unanswered.key": KEY.text } };
 const asked = sql.ref("asked.user_id");
 
-const isPendingInvite = (eventId, now) => sql`invites.target_id = ${eventId}
-    and invites.status = 'pending' and invites.expires_at > ${now}`;
+const isPendingInvite = (eventId, now) => sql`invites.target_id = ${eventId} and ${isPending(now)}`;
 
 /** Guests, members who see the event and the holders of `invites`, unless they have answered. */
 const selectAsked = (eventId, organizerId, invites) => sql`
