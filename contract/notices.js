@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { line, timestamp } from "./fields.js";
+import { line, pageOf, timestamp } from "./fields.js";
 
 /** Each type of notice, as its toggle and its unsubscribe page name it. */
 export const NOTICE_LABELS = {
@@ -28,6 +28,8 @@ export const noticeReply = z.object({
     silent: z.boolean().describe("True when you have switched this type off, so no banner is due."),
     created_at: timestamp,
 });
+
+export const noticesReply = pageOf(noticeReply);
 
 export const preferencesReply = z.object(Object.fromEntries(NOTICE_TYPES.map((type) => [type, z.boolean()])));
 

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { statusAt } from "./events.js";
-import { id, timestamp } from "./fields.js";
+import { id, pageOf, timestamp } from "./fields.js";
 import { DAY, describeMoment, HOUR, MINUTE, shifted, zoneCity } from "./time.js";
 
 /** `lead` is elapsed time before the start. After a move, one that went out is repeated only `rest` later. */
@@ -55,7 +55,7 @@ export const reminderKey = ({ target_id, type, round }) => `${type}:${target_id}
 
 export const planQuery = z.object({ event_id: id.optional() });
 
-export const plannedReminderReply = z.object({
+const plannedReminder = z.object({
     type: z.enum(REMINDER_TYPES),
     target_type: z.literal("event"),
     target_id: z.string(),
@@ -64,3 +64,5 @@ export const plannedReminderReply = z.object({
     title: z.string(),
     body: z.string(),
 });
+
+export const planReply = pageOf(plannedReminder);

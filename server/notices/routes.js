@@ -1,5 +1,5 @@
-import { done, pageOf, pageQuery } from "../../contract/fields.js";
-import { deviceInput, noticeReply, preferencesInput, preferencesReply } from "../../contract/notices.js";
+import { done, pageQuery } from "../../contract/fields.js";
+import { deviceInput, noticesReply, preferencesInput, preferencesReply } from "../../contract/notices.js";
 import { idParams } from "../http/params.js";
 import { registerDevice } from "./devices.js";
 import { readPreferences, setPreferences } from "./preferences.js";
@@ -11,7 +11,7 @@ export default async function noticeRoutes(app) {
 
     app.get(
         "/notices",
-        { schema: { querystring: pageQuery, response: { 200: pageOf(noticeReply) } } },
+        { schema: { querystring: pageQuery, response: { 200: noticesReply } } },
         ({ query, userId }) => listNotices(read(), userId, query),
     );
 

@@ -3,12 +3,13 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { DAY, HOUR, MINUTE } from "../../contract/time.js";
 import { ReminderModel } from "../testing/reminderModel.js";
+import { holdScheduledJobs } from "../testing/heldJobs.js";
 import { answer, createEvent, stopClock } from "../testing/scenes.js";
 import { serverForThisFile } from "../testing/suite.js";
+import { runReminderJob } from "./job.js";
 
+holdScheduledJobs();
 const server = await serverForThisFile();
-const job = server.app.reminderJob;
-job.schedule.stop();
 
 // In this month the clocks change in New York, London and Sydney.
 const FIRST_DAY = Date.parse("2030-03-09T00:00:00Z");
@@ -77,7 +78,9 @@ test("a random month sends exactly the reminders that an independent model does"
         await act(next, now);
         if (next.overlappingRuns === 0) continue;
 
-        await Promise.all(Array.from({ length: next.overlappingRuns }, job.run));
+        await Promise.all(
+            Array.from({ length: next.overlappingRuns }, () => runReminderJob(server.app.store)),
+        );
         for (const { id, tz, model } of events) {
             for (const [userId, type] of model.run(now)) {
                 expected.push([now, id, userId, type, clockIn(tz, model.start)].join(" "));

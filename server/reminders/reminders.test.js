@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { currentTime, DAY, HOUR, MINUTE, shifted } from "../../contract/time.js";
+import { holdScheduledJobs } from "../testing/heldJobs.js";
 import { answer, createEvent, createGroup, inHours, stopClock } from "../testing/scenes.js";
 import { serverForThisFile } from "../testing/suite.js";
 
+holdScheduledJobs();
 const server = await serverForThisFile();
 const job = server.app.reminderJob;
-job.schedule.stop();
 
 const BOTH = ["reminder_24h", "reminder_1h"];
 

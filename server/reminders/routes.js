@@ -1,11 +1,10 @@
-import { pageOf } from "../../contract/fields.js";
-import { plannedReminderReply, planQuery } from "../../contract/reminders.js";
+import { planQuery, planReply } from "../../contract/reminders.js";
 import { listPlannedReminders } from "./plan.js";
 
 export default async function reminderRoutes(app) {
     app.get(
         "/reminders",
-        { schema: { querystring: planQuery, response: { 200: pageOf(plannedReminderReply) } } },
+        { schema: { querystring: planQuery, response: { 200: planReply } } },
         async ({ query, userId }) => ({
             items: await listPlannedReminders(app.store.read(), userId, query.event_id),
             next: null,
