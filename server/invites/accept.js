@@ -1,34 +1,42 @@
 import { Refusal } from "../../contract/errors.js";
 import { addGuest } from "../access/guests.js";
 import { liftRemoval, wasRemoved } from "../access/removals.js";
-import { findStanding } from "../access/scopes.js";
 import { confirmAddress, findUser } from "../accounts/users.js";
 import { prepared } from "../db/prepared.js";
-import { lockEvent } from "../events/lock.js";
-import { lockGroup } from "../groups/lock.js";
 import { addMember } from "../groups/membership.js";
-import { hasExpired } from "./expiry.js";
-import { isPersonal, requireInvite } from "./views.js";
+import { isPending } from "./expiry.js";
+import { lockTarget } from "./lock.js";
+import { hasJoinedTarget, isPersonal, requireInvite, targetOf } from "./views.js";
 
-/** The invite and its target's row, read under the target's lock so that a removal cannot slip between. */
-export async function lockInvite(tx, code) {
-    const { target_type: type, target_id: id } = await requireInvite(tx, code);
-    const row = await (type === "group" ? lockGroup : lockEvent)(tx, id);
-    return { invite: await requireInvite(tx, code), target: { type, id }, row };
+async function lockInvite(tx, code) {
+    const row = await lockTarget(tx, targetOf(await requireInvite(tx, code)));
+    return { invite: await requireInvite(tx, code), row };
 }
 
-export function requireAddressee(invite, user) {
+function requireAddressee(invite, user) {
     const isTheirs = invite.email ? invite.email === user.email : invite.user_id === user.id;
     if (isPersonal(invite) && !isTheirs) throw new Refusal("invite_other_address");
 }
 
-export async function acceptInvite(tx, code, userId) {
-    const { invite, target, row } = await lockInvite(tx, code);
-    const user = await findUser(tx, userId);
-    const standing = await findStanding(tx, target, userId);
+/** One answer stands for every invite that the person holds to that target. */
+async function recordAnswer(tx, invite, userId, status) {
+    const update = tx.db
+        .updateTable("invites")
+        .set({ status })
+        .where("status", "in", ["pending", "declined"]);
+    await update.where("target_id", "=", invite.target_id).where("user_id", "=", userId).execute();
+    // An invite to an address that is not confirmed yet names no user.
+    if (invite.email) await update.where("id", "=", invite.id).execute();
+    tx.announce("refresh", [userId]);
+}
 
-    if (invite.status === "accepted" || hasExpired(invite)) {
-        if (standing?.joined) return invite;
+export async function acceptInvite(tx, code, userId) {
+    const { invite, row } = await lockInvite(tx, code);
+    const user = await findUser(tx, userId);
+    const hasJoined = await hasJoinedTarget(tx, invite, userId);
+
+    if (invite.status === "accepted" || invite.status === "expired") {
+        if (hasJoined) return invite;
         if (invite.status === "accepted") requireAddressee(invite, user);
         throw new Refusal("invite_expired");
     }
@@ -36,36 +44,40 @@ export async function acceptInvite(tx, code, userId) {
 
     if (invite.email) {
         await confirmAddress(tx, user);
-        await liftRemoval(tx, target.id, userId);
-    } else if (!standing?.joined && (await isKeptOut(tx, row, userId))) {
+        await liftRemoval(tx, row.id, userId);
+    } else if (!hasJoined && (await isKeptOut(tx, row, userId))) {
         throw new Refusal("removed");
     }
 
-    if (target.type === "group") await addMember(tx, row, userId);
-    else await addGuest(tx, target.id, userId);
-    await markAccepted(tx.db, { targetId: target.id, userId });
-    if (isPersonal(invite)) {
-        await tx.db.updateTable("invites").set({ status: "accepted" }).where("id", "=", invite.id).execute();
-    }
-    tx.announce("refresh", [userId]);
+    if (invite.target_type === "group") await addMember(tx, row, userId);
+    else await addGuest(tx, row.id, userId);
+    await recordAnswer(tx, invite, userId, "accepted");
     return invite;
+}
+
+/** A share link is not anyone's own, so declining one changes nothing. */
+export async function declineInvite(tx, code, userId) {
+    const { invite } = await lockInvite(tx, code);
+    if (invite.status === "expired") throw new Refusal("invite_expired");
+    requireAddressee(invite, await findUser(tx, userId));
+    if (isPersonal(invite)) await recordAnswer(tx, invite, userId, "declined");
 }
 
 const isKeptOut = async (tx, { id, group_id }, userId) =>
     (await wasRemoved(tx, id, userId)) || (Boolean(group_id) && (await wasRemoved(tx, group_id, userId)));
 
-const markAccepted = prepared((db, { targetId, userId }) =>
+const acceptPending = prepared((db, { eventId, userId, now }) =>
     db
         .updateTable("invites")
         .set({ status: "accepted" })
-        .where("target_id", "=", targetId)
+        .where("target_id", "=", eventId)
         .where("user_id", "=", userId)
-        .where("status", "=", "pending")
-        .returning("expires_at"),
+        .where(isPending(now))
+        .returning("id"),
 );
 
 /** Someone who can already see an event accepts their invite to it by answering. */
 export async function acceptByAnswering(tx, eventId, userId) {
-    const accepted = await markAccepted(tx.db, { targetId: eventId, userId });
+    const accepted = await acceptPending(tx.db, { eventId, userId, now: tx.now });
     if (accepted.length > 0) await addGuest(tx, eventId, userId);
 }

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { organizesEvent } from "../access/policy.js";
+import { isMemberOf, organizesEvent } from "../access/policy.js";
 
 /** Expires the unaccepted invites to `targetIds`, a list or a query: all of them, or only one person's. */
 export async function expireInvites(tx, { targetIds, userId }) {
@@ -31,9 +31,17 @@ const isStillOffered = (now) => sql`(
 export const isPending = (now) =>
     sql`(invites.status = 'pending' and invites.expires_at > ${now} and ${isStillOffered(now)})`;
 
-/** For a row of `invites`: its code admits nobody now. A declined invite can be accepted until then. */
-export const hasLapsed = (now) =>
-    sql`(invites.status = 'expired' or invites.expires_at <= ${now} or not ${isStillOffered(now)})`;
+/**
+ * For a row of `invites`: its status as of now. The table also knows "withdrawn", which no list shows.
+ * A declined invite can be accepted until it expires. Access outlives the code, so an accepted one never does.
+ */
+export const currentStatus = (now) => sql`case
+    when invites.status = 'accepted' then 'accepted'
+    when invites.status in ('pending', 'declined') and invites.expires_at > ${now} and ${isStillOffered(now)}
+        then invites.status
+    else 'expired' end`;
 
-/** For a row with `has_lapsed`. Access outlives the code, so an accepted invite never expires. */
-export const hasExpired = (invite) => invite.status !== "accepted" && Boolean(invite.has_lapsed);
+/** For a row of `invites`: the invitee joined the group or answered the event by another way. */
+export const isAnsweredOtherwise = sql`(
+    ${isMemberOf(sql.ref("invites.target_id"), sql.ref("invites.user_id"))}
+    or exists (select 1 from rsvps where event_id = invites.target_id and rsvps.user_id = invites.user_id))`;

@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 import { Refusal } from "../../contract/errors.js";
 import { FORMER_MEMBER } from "../../contract/words.js";
+import { findStanding } from "../access/scopes.js";
 import { prepared } from "../db/prepared.js";
-import { hasExpired, hasLapsed, isPending } from "./expiry.js";
+import { currentStatus, isAnsweredOtherwise, isPending } from "./expiry.js";
 
 /** Invites with their preview: the title, the start and the inviter. */
 export const selectInviteViews = (db, now) =>
@@ -11,45 +12,58 @@ export const selectInviteViews = (db, now) =>
         .leftJoin("events", "events.id", "invites.target_id")
         .leftJoin("groups", "groups.id", "invites.target_id")
         .leftJoin("users as inviter", "inviter.id", "invites.inviter_id")
-        .selectAll("invites")
+        .select(["invites.id", "code", "target_type", "target_id", "invites.email", "user_id", "expires_at"])
         .select(["events.starts_at", "events.tz", "inviter.display_name as inviter_name"])
-        .select(sql`coalesce(events.title, groups.name)`.as("title"))
-        .select(hasLapsed(now).as("has_lapsed"));
+        .select([sql`coalesce(events.title, groups.name)`.as("title"), currentStatus(now).as("status")]);
 
 export const isPersonal = (invite) => invite.email !== null || invite.user_id !== null;
 
-export const presentInvite = (row) => ({
+export const targetOf = ({ target_type, target_id }) => ({ type: target_type, id: target_id });
+
+const presentInvite = (row) => ({
     ...row,
     inviter_name: row.inviter_name ?? FORMER_MEMBER,
     is_personal: isPersonal(row),
 });
 
-export const requireInvite = ({ db, now }, code) =>
-    selectInviteViews(db, now)
-        .where("invites.code", "=", code)
-        .executeTakeFirstOrThrow(() => new Refusal("not_found", "This invite link is not valid."));
+const selectByCode = prepared((db, { code, now }) => selectInviteViews(db, now).where("code", "=", code));
 
-export async function previewInvite(ctx, code) {
+export async function requireInvite({ db, now }, code) {
+    const [invite] = await selectByCode(db, { code, now });
+    if (!invite) throw new Refusal("not_found", "This invite link is not valid.");
+    return invite;
+}
+
+export const hasJoinedTarget = async (ctx, invite, userId) =>
+    Boolean(userId && (await findStanding(ctx, targetOf(invite), userId))?.joined);
+
+export async function previewInvite(ctx, code, viewerId) {
     const invite = await requireInvite(ctx, code);
-    if (hasExpired(invite)) throw new Refusal("invite_expired");
-    return presentInvite(invite);
+    // A used link must not go on showing the title and the start to someone who has since lost access.
+    const isSpent = invite.status === "accepted" && !(await hasJoinedTarget(ctx, invite, invite.user_id));
+    if (invite.status === "expired" || isSpent) throw new Refusal("invite_expired");
+
+    const awaitsAnswer = isPersonal(invite) && invite.status !== "accepted";
+    return {
+        ...presentInvite(invite),
+        needs_no_answer: !awaitsAnswer && (await hasJoinedTarget(ctx, invite, viewerId)),
+    };
 }
 
 const selectPending = prepared((db, { userId, now }) =>
     selectInviteViews(db, now)
         .where("invites.user_id", "=", userId)
         .where(isPending(now))
+        .where(sql`not ${isAnsweredOtherwise}`)
         .orderBy("invites.expires_at", "desc"),
 );
 
-export const listMyInvites = async ({ db, now }, userId) =>
-    (await selectPending(db, { userId, now })).map(presentInvite);
+/** One for each group or event, also for someone who was invited both by address and with their group. */
+export async function listMyInvites({ db, now }, userId) {
+    const invites = await selectPending(db, { userId, now });
+    return [...new Map(invites.map((invite) => [invite.target_id, invite])).values()].map(presentInvite);
+}
 
-export const findPendingInvite = ({ db, now }, targetId, userId) =>
-    db
-        .selectFrom("invites")
-        .select("code")
-        .where("target_id", "=", targetId)
-        .where("user_id", "=", userId)
-        .where(isPending(now))
-        .executeTakeFirst();
+/** An expression: the code of the user's pending invite to the target, or null. */
+export const pendingInviteCode = (target, user, now) => sql`(select code from invites
+    where invites.target_id = ${target} and invites.user_id = ${user} and ${isPending(now)} limit 1)`;

@@ -1,5 +1,6 @@
 import escapeHtml from "escape-html";
 import { describeSpan, zoneCity } from "../../contract/time.js";
+import { unsubscribePage } from "./unsubscribe.js";
 
 /*
  * A letter is `{ subject, lead, facts?, action?: { label, url }, note?, unsubscribeToken? }`, all plain text.
@@ -13,7 +14,7 @@ export function toMessage(mail, letter, { publicUrl, mailFrom = "Turnout <turnou
     const content = {
         facts: [],
         ...letter,
-        unsubscribeUrl: token && `${publicUrl}/unsubscribe/${token}`,
+        unsubscribeUrl: token && unsubscribePage({ publicUrl }, token),
     };
     return {
         from: mailFrom,

@@ -4,18 +4,18 @@ import { describeMoment, HOUR, shifted } from "../../contract/time.js";
 import { seesEvent } from "../access/policy.js";
 import { prepared } from "../db/prepared.js";
 import { inviteUrl } from "../invites/issue.js";
-import { findPendingInvite } from "../invites/views.js";
+import { pendingInviteCode } from "../invites/views.js";
 import { presentNotice, selectNoticeViews } from "../notices/views.js";
 import { whenFact } from "./message.js";
 import { unsubscribeToken } from "./unsubscribe.js";
 
 const selectNotice = prepared((db, { id }) => selectNoticeViews(db).where("notices.id", "=", id));
 
-const selectEvent = prepared((db, { id, userId }) =>
+const selectEvent = prepared((db, { id, userId, now }) =>
     db
         .selectFrom("events")
         .selectAll()
-        .select(seesEvent(userId).as("is_seen"))
+        .select([seesEvent(userId).as("is_seen"), pendingInviteCode(id, userId, now).as("invite_code")])
         .select(
             sql`(select status from rsvps where event_id = events.id and user_id = ${userId})`.as("answer"),
         )
@@ -57,21 +57,21 @@ const TYPES = {
     },
 };
 
-export async function noticeLetter(ctx, mail, settings) {
-    const [row] = await selectNotice(ctx.db, { id: mail.cause });
+export async function noticeLetter({ db, now }, mail, settings) {
+    const [row] = await selectNotice(db, { id: mail.cause });
     if (!row || row.silent) return undefined;
     const notice = presentNotice(row);
-    const [event] = await selectEvent(ctx.db, { id: notice.target_id, userId: notice.user_id });
+    const [event] = await selectEvent(db, { id: notice.target_id, userId: notice.user_id, now });
     if (!event) return undefined;
 
-    const letter = await (event.status === "cancelled" ? cancellation : news)(ctx, notice, event, settings);
+    const letter = (event.status === "cancelled" ? cancellation : news)({ notice, event, now }, settings);
     return letter && { ...letter, unsubscribeToken: unsubscribeToken(settings, notice.user_id, notice.type) };
 }
 
 const eventUrl = ({ publicUrl }, event) => `${publicUrl}/events/${event.id}`;
 
 /** Only the cancellation itself still goes, also when the event was deleted with its group. */
-function cancellation({ now }, notice, event, settings) {
+function cancellation({ notice, event, now }, settings) {
     const isCancellation = notice.type === "change" && notice.created_at >= event.updated_at;
     if (!isCancellation || event.ends_at <= now || !(event.is_seen || event.deleted_at)) return undefined;
     return {
@@ -81,21 +81,20 @@ function cancellation({ now }, notice, event, settings) {
     };
 }
 
-async function news(ctx, notice, event, settings) {
-    const { now } = ctx;
+function news({ notice, event, now }, settings) {
     const type = TYPES[notice.type];
     if (statusAt(event, now) !== "scheduled" || !type.holds({ notice, event, now })) return undefined;
 
     // A nudge also reaches invitees, who see no more than the preview until they accept.
-    const invite = !event.is_seen && (await findPendingInvite(ctx, event.id, notice.user_id));
-    if (!event.is_seen && !(invite && notice.type === "nudge")) return undefined;
+    const isInvitee = notice.type === "nudge" && event.invite_code;
+    if (!event.is_seen && !isInvitee) return undefined;
     return {
         subject: type.subject(event),
         lead: type.lead?.(event) ?? notice.body,
-        facts: [whenFact(event), ...(event.location && !invite ? [["Where", event.location]] : [])],
+        facts: [whenFact(event), ...(event.location && event.is_seen ? [["Where", event.location]] : [])],
         action: {
             label: type.action,
-            url: invite ? inviteUrl(settings, invite.code) : eventUrl(settings, event),
+            url: event.is_seen ? eventUrl(settings, event) : inviteUrl(settings, event.invite_code),
         },
     };
 }

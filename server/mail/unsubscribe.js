@@ -18,3 +18,5 @@ export function readUnsubscribeToken(settings, token) {
     }
     return { type, userId };
 }
+
+export const unsubscribePage = ({ publicUrl }, token) => `${publicUrl}/unsubscribe/${token}`;
