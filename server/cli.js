@@ -1,14 +1,59 @@
 #!/usr/bin/env node
-import { buildApp } from "./app.js";
-import { readSettings } from "./settings.js";
+import { readFileSync } from "node:fs";
+import { parseArgs } from "node:util";
+import { backUp } from "./backup/backUp.js";
+import { readBackupInfo } from "./backup/file.js";
+import { restore } from "./backup/restore.js";
+import { serve } from "./serve.js";
+import { parseSettings } from "./settings.js";
 
+const USAGE = `Usage:
+  turnout                           Run the server
+  turnout backup FILE               Write everything to FILE, also while the server runs
+  turnout restore FILE [--replace]  Load a backup; --replace allows it over existing data
+  turnout secret FILE               Print a backup's secret, for the SECRET setting
+  turnout --help | --version
+
+Settings come from the environment: PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, SECRET,
+SMTP_URL, MAIL_FROM, TRUST_PROXY, IOS_APP_ID, ANDROID_PACKAGE and ANDROID_CERT_SHA256.`;
+
+const OPTIONS = {
+    replace: { type: "boolean" },
+    help: { type: "boolean", short: "h" },
+    version: { type: "boolean", short: "v" },
+};
+
+const FILE_COMMANDS = {
+    async backup(file) {
+        await backUp(parseSettings(process.env), file);
+        console.log(`Backed up to ${file}. It holds private data and the secret, so keep it safe.`);
+    },
+    async restore(file, { replace }) {
+        const keptAs = await restore(parseSettings(process.env), file, { replace });
+        console.log(`Restored from ${file}.${keptAs ? ` The data that it replaced is in ${keptAs}.` : ""}`);
+    },
+    secret: (file) => console.log(readBackupInfo(file).secret),
+};
+
+let aim = "start";
 try {
-    const settings = readSettings(process.env);
-    const app = await buildApp(settings);
-    await app.listen({ port: settings.port, host: settings.host });
-    for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => app.close());
-    console.log(`Turnout is running at ${settings.publicUrl}`);
+    const { values: options, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+    const [command, file] = positionals;
+    if (options.help) {
+        console.log(USAGE);
+    } else if (options.version) {
+        console.log(JSON.parse(readFileSync(new URL("../package.json", import.meta.url))).version);
+    } else if (positionals.length === 0) {
+        await serve(parseSettings(process.env));
+    } else if (positionals.length === 2 && Object.hasOwn(FILE_COMMANDS, command)) {
+        aim = { backup: "back up", restore: "restore", secret: "read the secret" }[command];
+        await FILE_COMMANDS[command](file, options);
+    } else {
+        console.error(USAGE);
+        process.exit(2);
+    }
 } catch (error) {
-    console.error(`Turnout could not start: ${error.message}`);
+    // Trying each of a host's addresses in turn fails with an empty message.
+    console.error(`Turnout could not ${aim}: ${error.message || error.code}`);
     process.exit(1);
 }

@@ -11,7 +11,7 @@ import { createWatchers } from "./watchers.js";
  * Servers tell each other only that counts changed. Each reads them for its own sockets, so an older count
  * from one server can never overtake a newer one from another.
  */
-export function attachEventFeed(app, news) {
+export function attachEventFeed(app, peers) {
     const { store, io, closing } = app;
     const watchers = createWatchers();
 
@@ -27,19 +27,23 @@ export function attachEventFeed(app, news) {
         emitHere(io, await findAudience(eventId), "rsvp:changed", { event_id: eventId, counts });
     }
 
-    const sending = merged(sendCounts, closing);
-    const telling = merged((eventId) => news.tell("countsChanged", eventId), closing);
-    store.committed.on("countsChanged", sending.ask).on("countsChanged", telling.ask);
-    news.onTold("countsChanged", sending.ask);
+    async function sendChange(eventId) {
+        emitHere(io, await findAudience(eventId), "event:changed", { event_id: eventId });
+    }
 
-    news.onEveryServer("eventChanged", async (eventId) =>
-        emitHere(io, await findAudience(eventId), "event:changed", { event_id: eventId }),
-    );
+    const sending = merged(sendCounts, closing);
+    const telling = merged((eventId) => peers.tell("countsChanged", eventId), closing);
+    store.committed.on("countsChanged", sending.ask).on("countsChanged", telling.ask);
+    peers.onTold("countsChanged", sending.ask);
+
+    store.committed.on("eventChanged", sendChange).on("eventChanged", (id) => peers.tell("eventChanged", id));
+    peers.onTold("eventChanged", sendChange);
 
     app.decorate("eventWatchers", {
-        add: (eventId, userId) => watchers.add(eventId, userId) && news.tell("watching", { eventId, userId }),
+        add: (eventId, userId) =>
+            watchers.add(eventId, userId) && peers.tell("watching", { eventId, userId }),
     });
-    news.onTold("watching", async ({ eventId, userId }) => {
+    peers.onTold("watching", async ({ eventId, userId }) => {
         watchers.add(eventId, userId);
         // A change may have come between their fetch and this word of it.
         if (sending.isBusy(eventId)) await sending.ask(eventId);

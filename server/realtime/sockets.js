@@ -3,7 +3,6 @@ import { Refusal } from "../../contract/errors.js";
 import { findSession } from "../accounts/sessions.js";
 import { toRefusal } from "../http/errors.js";
 import { attachEventFeed } from "./eventFeed.js";
-import { sendNotices } from "./noticeFeed.js";
 import { emitToUsers, sessionRoom, userRoom } from "./rooms.js";
 
 const NO_PEERS = { tell() {}, close() {} };
@@ -34,18 +33,10 @@ export async function attachRealtime(app) {
     });
     store.committed.on("refresh", (userIds) => emitToUsers(io, userIds, "refresh"));
 
-    const news = {
+    attachEventFeed(app, {
         tell: peers.tell,
-        onTold: (topic, listener) => io.on(topic, (told) => background.run(() => listener(told))),
-        /** Calls the listener on every server, whichever of them committed. */
-        onEveryServer(topic, listener) {
-            store.committed.on(topic, (committed) => peers.tell(topic, committed));
-            store.committed.on(topic, listener);
-            news.onTold(topic, listener);
-        },
-    };
-    news.onEveryServer("notices", (ids) => sendNotices(app, ids));
-    attachEventFeed(app, news);
+        onTold: (topic, listener) => io.on(topic, (news) => background.run(() => listener(news))),
+    });
 }
 
 function admitSignedIn({ io, store, background, log }) {

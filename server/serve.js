@@ -1,0 +1,40 @@
+import { buildApp } from "./app.js";
+import { prepareDataDir } from "./dataDir.js";
+
+/** Longer than requests are given to finish. Past it, a database or a mail server is not answering. */
+const STOP_MILLISECONDS = 20_000;
+
+function explainListenError(error, { host, port }) {
+    const noSuchHost = `HOST ${host} is not an address of this machine.`;
+    const explanations = {
+        EADDRINUSE: `Port ${port} is in use. Stop what is using it, or set PORT to another.`,
+        EACCES: `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
+        EADDRNOTAVAIL: noSuchHost,
+        ENOTFOUND: noSuchHost,
+    };
+    return new Error(explanations[error.code] ?? error.message);
+}
+
+/** Runs the server until SIGINT or SIGTERM. */
+export async function serve(settings) {
+    // A log on a full disk, or whose reader has gone, must not end the server.
+    for (const stream of [process.stdout, process.stderr]) stream.on("error", () => {});
+
+    const app = await buildApp(prepareDataDir(settings));
+    await app.listen({ port: settings.port, host: settings.host }).catch((error) => {
+        throw explainListenError(error, settings);
+    });
+
+    // Not `once`: Ctrl-C under npm delivers the signal twice, and the second would cut the drain short.
+    for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => app.closing.aborted || stop(app));
+    console.log(`Turnout is running at ${settings.publicUrl}`);
+}
+
+async function stop(app) {
+    setTimeout(() => {
+        console.error("Turnout stopped with work unfinished. It is taken up again at the next start.");
+        process.exit(1);
+    }, STOP_MILLISECONDS);
+    await app.close();
+    process.exit(0);
+}
