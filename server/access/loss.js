@@ -1,27 +1,46 @@
 import { sql } from "kysely";
 import { dropAnswers } from "../rsvps/answers.js";
-import { unassignOutsiders } from "../tasks/unassign.js";
+import { unassignOutsiders, unassignWhereOutside } from "../tasks/unassign.js";
 import { barredFromEvent, seesEvent } from "./policy.js";
 import { eventScope } from "./scopes.js";
 
-/**
- * Call with the locked event after anything that can take access to it away. Whoever has lost it loses
- * their answer and their tasks. Once it has started, the answer stays as a record, unless they were waiting.
- */
-export async function settleLostAccess(tx, event) {
-    const person = sql.ref("rsvps.user_id");
-    const lost = await tx.db
+const answerer = sql.ref("rsvps.user_id");
+
+/** Once an event has started, an answer stays as a record, unless the person was still waiting. */
+const selectLostAnswers = ({ db, now }) =>
+    db
         .selectFrom("rsvps")
         .innerJoin("events", "events.id", "rsvps.event_id")
         .selectAll("rsvps")
-        .where("rsvps.event_id", "=", event.id)
-        .$if(event.starts_at <= tx.now, (rsvps) => rsvps.where("rsvps.status", "=", "waitlist"))
-        .where(sql`(not ${seesEvent(person)} or ${barredFromEvent(person)})`)
-        .execute();
+        .where(sql`(events.starts_at > ${now} or rsvps.status = 'waitlist')`)
+        .where(sql`(not ${seesEvent(answerer)} or ${barredFromEvent(answerer)})`);
+
+/**
+ * Call with the locked event after anything that can take access to it away. Whoever has lost it loses
+ * their answer and their tasks.
+ */
+export async function settleLostAccess(tx, event) {
+    const lost = await selectLostAnswers(tx).where("rsvps.event_id", "=", event.id).execute();
     await dropAnswers(tx, event, lost);
     await unassignOutsiders(tx, eventScope(event.id));
     tx.announce(
         "refresh",
         lost.map(({ user_id }) => user_id),
     );
+}
+
+/** The same for one person and many locked events, at a cost that does not grow with their attendance. */
+export async function settleDeparture(tx, events, userId) {
+    const lost = await selectLostAnswers(tx)
+        .where("rsvps.user_id", "=", userId)
+        .where("rsvps.event_ends_at", ">", tx.now)
+        .execute();
+    for (const event of events) {
+        await dropAnswers(
+            tx,
+            event,
+            lost.filter(({ event_id }) => event_id === event.id),
+        );
+    }
+    await unassignWhereOutside(tx, userId);
 }

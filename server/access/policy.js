@@ -16,10 +16,10 @@ const isOrganizerOf = (group, user) => sql`exists (
 export const wasRemovedFrom = (target, user) => sql`exists (
     select 1 from removals x where x.target_id = ${target} and x.user_id = ${user})`;
 
-const isGuest = (user) => sql`exists (
+export const isGuest = (user) => sql`exists (
     select 1 from event_guests g where g.event_id = events.id and g.user_id = ${user})`;
 
-const isInterested = (user) => sql`exists (
+export const isInterested = (user) => sql`exists (
     select 1 from rsvps r where r.event_id = events.id and r.user_id = ${user} and r.status <> 'not_going')`;
 
 /** Its name, description, cover and size. */

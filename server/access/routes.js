@@ -1,12 +1,28 @@
 import { done, pageOf, pageQuery, person } from "../../contract/fields.js";
+import { eventReachReply, groupReachReply } from "../../contract/visibility.js";
 import { idParams, personParams } from "../http/params.js";
+import { measureEventReach, measureGroupReach } from "./reach.js";
 import { liftRemoval, listRemovals } from "./removals.js";
 import { requireOrganizer } from "./scopes.js";
 
-export default async function removalRoutes(app) {
+const REACH = {
+    group: { measure: measureGroupReach, reply: groupReachReply },
+    event: { measure: measureEventReach, reply: eventReachReply },
+};
+
+export default async function accessRoutes(app) {
     const { read, write } = app.store;
 
     for (const type of ["group", "event"]) {
+        app.get(
+            `/${type}s/:id/reach`,
+            { schema: { params: idParams, response: { 200: REACH[type].reply } } },
+            async ({ params, userId }) => {
+                await requireOrganizer(read(), { type, id: params.id }, userId);
+                return REACH[type].measure(read(), params.id);
+            },
+        );
+
         app.get(
             `/${type}s/:id/removals`,
             { schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(person) } } },

@@ -34,7 +34,9 @@ const selectStanding = {
 /** Someone's standing in a scope: `{ title, joined, organizes, ... }`, or undefined if they cannot see it. */
 export async function findStanding({ db }, { type, id }, userId) {
     const [row] = await selectStanding[type](db, { id, userId });
-    return row && { ...row, joined: Boolean(row.joined), organizes: Boolean(row.organizes) };
+    if (!row) return undefined;
+    const { joined, organizes, barred } = row;
+    return { ...row, joined: Boolean(joined), organizes: Boolean(organizes), barred: Boolean(barred) };
 }
 
 /** Their standing, if they see the scope. What someone may not see answers exactly as an unknown id does. */

@@ -1,7 +1,7 @@
 import { v7 as newId } from "uuid";
 import { keepInterestedAsGuests, keepMembersAsGuests } from "../access/guests.js";
 import { settleLostAccess } from "../access/loss.js";
-import { groupScope } from "../access/scopes.js";
+import { eventScope, groupScope } from "../access/scopes.js";
 import { searchTextOf } from "../db/search.js";
 import { cancelEvent } from "../events/edit.js";
 import { lockComingEvents } from "../events/lock.js";
@@ -62,12 +62,16 @@ async function closeUp(tx, group) {
         .set({ visibility: "private", audience: "group" })
         .where("visibility", "=", "open")
         .execute();
-    for (const event of coming) await settleLostAccess(tx, event);
+    for (const event of coming.filter(({ visibility }) => visibility === "open")) {
+        await settleLostAccess(tx, event);
+        tx.announce("eventChanged", event.id);
+    }
 }
 
 export async function deleteGroup(tx, group, userId) {
     for (const event of await lockComingEvents(tx, group.id)) {
         if (event.status === "scheduled" && event.starts_at > tx.now) await cancelEvent(tx, event, userId);
+        else await refreshEveryoneIn(tx, eventScope(event.id));
     }
     await refreshEveryoneIn(tx, groupScope(group.id));
     await expireInvites(tx, { targetIds: [group.id] });

@@ -1,11 +1,10 @@
 import { sql } from "kysely";
 import { Refusal } from "../../contract/errors.js";
-import { settleLostAccess } from "../access/loss.js";
+import { settleDeparture } from "../access/loss.js";
 import { recordRemoval, wasRemoved } from "../access/removals.js";
 import { groupScope, requireJoined, requireSight } from "../access/scopes.js";
 import { lockComingEvents } from "../events/lock.js";
 import { expireInvites } from "../invites/expiry.js";
-import { unassignWhereOutside } from "../tasks/unassign.js";
 
 /* Each of these takes the locked group. */
 
@@ -17,6 +16,17 @@ const changeSize = ({ db }, group, by) =>
         .set({ member_count: sql`member_count + ${by}` })
         .where("id", "=", group.id)
         .execute();
+
+/** Not every member: a crowd joining a large group would have all of it fetching again at each join. */
+async function refreshWithOrganizers(tx, group, userId) {
+    const organizers = await tx.db
+        .selectFrom("group_members")
+        .select("user_id")
+        .where("group_id", "=", group.id)
+        .where("role", "<>", sql.lit("member"))
+        .execute();
+    tx.announce("refresh", [userId, ...organizers.map(({ user_id }) => user_id)]);
+}
 
 /** Adding someone who is already a member changes nothing. */
 export async function addMember(tx, group, userId, role = "member") {
@@ -41,7 +51,7 @@ export async function addMember(tx, group, userId, role = "member") {
         .where("user_id", "=", userId)
         .where("status", "=", "pending")
         .execute();
-    tx.announce("refresh", [userId]);
+    await refreshWithOrganizers(tx, group, userId);
 }
 
 export async function joinGroup(tx, group, userId) {
@@ -79,7 +89,7 @@ export async function changeRole(tx, group, userId, role) {
     }
     // An admin sees events that a member may not.
     if (role === "member") await settleDeparture(tx, coming, userId);
-    tx.announce("refresh", [userId, group.owner_id]);
+    await refreshWithOrganizers(tx, group, userId);
 }
 
 /** `actorId` removes `userId`. When they are the same person, that is leaving. */
@@ -117,10 +127,5 @@ export async function dropMember(tx, group, userId) {
         .where("host_id", "=", userId)
         .execute();
     await settleDeparture(tx, coming, userId);
-    tx.announce("refresh", [userId, group.owner_id]);
-}
-
-async function settleDeparture(tx, comingEvents, userId) {
-    for (const event of comingEvents) await settleLostAccess(tx, event);
-    await unassignWhereOutside(tx, userId);
+    await refreshWithOrganizers(tx, group, userId);
 }

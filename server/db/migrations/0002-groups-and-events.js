@@ -19,8 +19,7 @@ export const up = (db) =>
             deleted_at timestamptz
         );
         create index groups_by_owner on groups (owner_id);
-        create index groups_to_discover on groups (search_text, id)
-            where visibility = 'open' and deleted_at is null;
+        create index groups_to_discover on groups (id) where visibility = 'open' and deleted_at is null;
 
         create table group_members (
             group_id text not null references groups,

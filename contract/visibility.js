@@ -1,0 +1,80 @@
+import * as z from "zod";
+import { INTERESTED } from "./rsvps.js";
+import { counted } from "./words.js";
+
+/* What the forms say about who sees a group or an event, and about who gains or loses sight by a change. */
+
+export const eventReachReply = z.object({
+    other_members: z
+        .number()
+        .describe("Members of its group who are not organizers, guests, Going, Maybe, waiting or removed."),
+});
+
+export const groupReachReply = z.object({
+    open_events: z.number().describe("Among those that have not ended."),
+    private_events: z.number().describe("Among those that have not ended."),
+});
+
+const sentences = (...parts) => parts.filter(Boolean).join(" ");
+
+export const describeGroupSight = (visibility) =>
+    visibility === "open"
+        ? "Anyone with an account can find it in Discover and join."
+        : "Only its members and the people you invite.";
+
+export function describeGroupChange(visibility, { open_events, private_events }) {
+    if (visibility === "open") {
+        return sentences(
+            "Anyone with an account will be able to find this group and join it.",
+            "Once in, they see the members and the contact details that members share.",
+            "They will not see the messages, polls and task lists from before now.",
+            private_events > 0 &&
+                `Its ${counted(private_events, "upcoming private event")} will stay hidden from them.`,
+        );
+    }
+    return sentences(
+        "The group will leave Discover, and only its members will see it.",
+        open_events > 0 &&
+            `Its ${counted(open_events, "upcoming open event")} will turn private, and whoever is Going, Maybe or waiting will stay as a guest.`,
+    );
+}
+
+/** "open", "group" or "invited", from the widest to the narrowest. */
+export const sightOf = ({ visibility, audience }, group) =>
+    visibility === "open" ? "open" : group ? audience : "invited";
+
+export function describeEventSight(event, group) {
+    const sight = sightOf(event, group);
+    if (sight === "open") return "Anyone with an account can find it in Discover and answer.";
+    if (!group) return "Only you and the people you invite.";
+    if (sight === "invited") return `Only you, the organizers of ${group.name} and the people you invite.`;
+    if (group.visibility === "open") {
+        return `The members of ${group.name}, which anyone can join, and the people you invite.`;
+    }
+    return `The ${counted(group.member_count, "member")} of ${group.name}, and the people you invite.`;
+}
+
+/** Null when `edited` is seen by the same people as the `stored` event. */
+export function describeEventChange(stored, edited, group, { other_members }) {
+    const [from, to] = [sightOf(stored, group), sightOf(edited, group)];
+    if (from === to) return null;
+    if (to === "open") {
+        return "Anyone with an account will gain sight of it. Whoever answers Going or Maybe will see the names and the whole discussion.";
+    }
+
+    const members = other_members > 0 && `${counted(other_members, "member")} of ${group.name}`;
+    if (from === "invited") {
+        return members
+            ? `${members} will gain sight of it and its discussion, and so will anyone who joins the group later.`
+            : `Anyone who joins ${group.name} later will see it and its discussion.`;
+    }
+
+    const interested = INTERESTED.reduce((sum, status) => sum + stored.counts[status], 0);
+    return sentences(
+        from === "open" && "It will leave Discover, and outsiders will lose sight of it.",
+        to === "invited" && members && `${members} will lose sight of it.`,
+        from === "group" && !members && `Those who join ${group.name} later will not see it.`,
+        interested > 0 &&
+            `The ${counted(interested, "person", "people")} Going, Maybe or waiting will keep it.`,
+    );
+}
