@@ -36,6 +36,10 @@ export const voteInput = z.object({
 
 export const isClosed = ({ closes_at }, now) => Boolean(closes_at) && closes_at <= now;
 
+/** What is wrong with a new poll's closing time, by field, if anything. */
+export const closingProblems = (poll, now) =>
+    isClosed(poll, now) ? { closes_at: "The closing time is in the past." } : undefined;
+
 export const pollReply = z.object({
     id: z.string(),
     scope_type: scopeType,
