@@ -7,12 +7,16 @@ import { MINUTE } from "../../contract/time.js";
 const STATUS_IN_WORDS = { going: "Going", waitlist: "Waitlist", maybe: "Maybe", not_going: "Not going" };
 const STATUSES = Object.keys(STATUS_IN_WORDS);
 
-// The text format keeps "=1+1" as text also when the cell is edited. A spreadsheet reads "_x0041_" as "A".
-const text = (value) => ({
-    type: String,
-    format: "@",
-    value: value.replace(/_(?=x[\da-f]{1,4}_)/gi, "_x005F_"),
-});
+/** A spreadsheet reads "_x0041_" as "A". */
+const escape = (character) => `_x${character.charCodeAt(0).toString(16).padStart(4, "0")}_`;
+const LOOKS_ESCAPED = /_(?=x[\da-f]{1,4}_)/gi;
+
+/** The text format keeps "=1+1" as text also when the cell is edited. */
+function text(words) {
+    // The writer looks strings up in a plain object, where a name such as "constructor" breaks the file.
+    const value = words.replace(words in {} ? /^./ : LOOKS_ESCAPED, escape);
+    return { type: String, format: "@", value };
+}
 
 const yesOrNo = (isSo) => (isSo ? "Yes" : "No");
 
