@@ -27,6 +27,31 @@ export const signInInput = z.object({
     password: z.string("Enter your password.").min(1, "Enter your password.").max(LIMITS.password),
 });
 
+export const codeRequestInput = z.object({ email });
+
+const SIX_DIGITS = "Enter the six digits from the mail.";
+
+export const emailedCode = z
+    .string(SIX_DIGITS)
+    .max(LIMITS.search, SIX_DIGITS)
+    // A pasted code brings spaces, dashes or the mail's whole subject along.
+    .overwrite((text) => text.normalize("NFKC").replace(/\D/g, ""))
+    .regex(/^\d{6}$/, SIX_DIGITS);
+
+/** The name and phone are for an address that has no account yet. A password replaces a forgotten one. */
+export const codeInput = z.object({
+    email,
+    code: emailedCode,
+    display_name: displayName.optional(),
+    phone: phone.optional(),
+    password: password.optional(),
+});
+
+export const passwordInput = z.object({
+    current_password: z.string("Enter your current password.").max(LIMITS.password).optional(),
+    password,
+});
+
 export const profileInput = z
     .object({ display_name: displayName, phone, share_email: z.boolean(), share_phone: z.boolean() })
     .partial();
@@ -45,3 +70,12 @@ export const userReply = z.object({
 });
 
 export const sessionReply = z.object({ token: z.string(), user: userReply });
+
+const named = z.array(z.object({ id: z.string(), name: z.string() }));
+
+/** What deleting the account would take with it, and what stands in its way. */
+export const deletionReply = z.object({
+    groups_to_hand_over: named,
+    groups_to_delete: named,
+    events_to_cancel: named,
+});

@@ -1,46 +1,49 @@
-import { profileInput, sessionReply, signInInput, signUpInput, userReply } from "../../contract/accounts.js";
+import { deletionReply, passwordInput, profileInput, userReply } from "../../contract/accounts.js";
 import { Refusal } from "../../contract/errors.js";
 import { done } from "../../contract/fields.js";
-import { hashPassword, passwordMatches } from "./passwords.js";
-import { endSessions, openSession } from "./sessions.js";
-import { createUser, findUser, findUserByEmail, presentUser, updateUser } from "./users.js";
+import authRoutes from "./authRoutes.js";
+import { replacePassword, withPassword } from "./credentials.js";
+import { deleteAccount, planDeletion } from "./deletion.js";
+import { hashPassword } from "./passwords.js";
+import { presentUser, requireAccount, updateUser } from "./users.js";
 
-const signedIn = async (tx, user) => ({ token: await openSession(tx, user.id), user: presentUser(user) });
+const oneUser = { 200: userReply };
 
 export default async function accountRoutes(app) {
     const { read, write } = app.store;
 
-    app.post(
-        "/auth/sign-up",
-        { config: { public: true }, schema: { body: signUpInput, response: { 200: sessionReply } } },
-        async ({ body }) => {
-            const password_hash = await hashPassword(body.password);
-            return write(async (tx) => signedIn(tx, await createUser(tx, { ...body, password_hash })));
-        },
+    await app.register(authRoutes);
+
+    app.get("/me", { schema: { response: oneUser } }, async ({ userId }) =>
+        presentUser(await requireAccount(read(), userId)),
     );
 
-    app.post(
-        "/auth/sign-in",
-        { config: { public: true }, schema: { body: signInInput, response: { 200: sessionReply } } },
-        async ({ body }) => {
-            const user = await findUserByEmail(read(), body.email);
-            if (!(await passwordMatches(user?.password_hash, body.password))) {
-                throw new Refusal("wrong_credentials");
-            }
-            return write((tx) => signedIn(tx, user));
-        },
-    );
-
-    app.post("/auth/sign-out", { schema: { response: { 200: done } } }, async ({ userId, sessionHash }) => {
-        await write((tx) => endSessions(tx, userId, { only: sessionHash }));
-        return {};
-    });
-
-    app.get("/me", { schema: { response: { 200: userReply } } }, async ({ userId }) =>
-        presentUser(await findUser(read(), userId)),
-    );
-
-    app.patch("/me", { schema: { body: profileInput, response: { 200: userReply } } }, ({ body, userId }) =>
+    app.patch("/me", { schema: { body: profileInput, response: oneUser } }, ({ body, userId }) =>
         write(async (tx) => presentUser(await updateUser(tx, userId, body))),
     );
+
+    app.put(
+        "/me/password",
+        { schema: { body: passwordInput, response: oneUser } },
+        async ({ body, userId, sessionHash }) => {
+            const { email, password_hash } = await requireAccount(read(), userId);
+            const newHash = await hashPassword(body.password);
+            const replace = async (tx) => {
+                await replacePassword(tx, userId, newHash, sessionHash);
+                return presentUser(await requireAccount(tx, userId));
+            };
+            if (!password_hash) return write(replace);
+            const refusal = Refusal.invalid({ current_password: "That is not your current password." });
+            return withPassword(app.store, { email, password: body.current_password ?? "" }, refusal, replace);
+        },
+    );
+
+    app.get("/me/deletion", { schema: { response: { 200: deletionReply } } }, ({ userId }) =>
+        planDeletion(read(), userId),
+    );
+
+    app.delete("/me", { schema: { response: { 200: done } } }, async ({ userId }) => {
+        await write((tx) => deleteAccount(tx, app.settings.secret, userId));
+        return {};
+    });
 }

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { v7 as newId } from "uuid";
 import { ERRORS, Refusal } from "../../contract/errors.js";
 import { searchTextOf } from "../db/search.js";
@@ -12,8 +13,24 @@ export const presentUser = (user) => ({
 export const findUser = ({ db }, userId) =>
     db.selectFrom("users").selectAll().where("id", "=", userId).executeTakeFirst();
 
+/** The signed-in user's own row. */
+export async function requireAccount(ctx, userId) {
+    const user = await findUser(ctx, userId);
+    if (!user) throw new Refusal("unauthorized");
+    return user;
+}
+
 export const findUserByEmail = ({ db }, email) =>
     db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
+
+/** The user's row, locked until the commit. An account that was deleted meanwhile is signed out. */
+export const lockUser = ({ db }, userId) =>
+    db
+        .updateTable("users")
+        .set({ display_name: sql.ref("display_name") })
+        .where("id", "=", userId)
+        .returningAll()
+        .executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
 
 export async function createUser({ db, now }, { email, display_name, phone, password_hash }) {
     const user = await db
@@ -35,7 +52,8 @@ export async function createUser({ db, now }, { email, display_name, phone, pass
 }
 
 export async function updateUser(tx, userId, changes) {
-    const user = { ...(await findUser(tx, userId)), ...changes };
+    const user = { ...(await lockUser(tx, userId)), ...changes };
+    tx.announce("refresh", [userId]);
     return tx.db
         .updateTable("users")
         .set({ ...changes, phone: user.phone || null, search_text: searchTextOf(user.display_name) })
