@@ -11,7 +11,11 @@ const { signUp, signIn, newAddress } = accountSteps(server);
 const SIGNED_OUT = { status: 401, code: "unauthorized" };
 
 test("signing up gives a session at once, with nothing confirmed or shared", async () => {
-    const ann = await signUp({ display_name: "  Ann\n Lee ", email: " Ann.Lee@Example.ORG ", phone: "+44 7700 900123" });
+    const ann = await signUp({
+        display_name: "  Ann\n Lee ",
+        email: " Ann.Lee@Example.ORG ",
+        phone: "+44 7700 900123",
+    });
     const { id, created_at, ...profile } = await ann.get("/me");
     assert.deepEqual([id, created_at], [ann.id, ann.created_at]);
     assert.deepEqual(profile, {
@@ -28,9 +32,12 @@ test("signing up gives a session at once, with nothing confirmed or shared", asy
 });
 
 test("each faulty field of a sign-up gets its own message", async () => {
-    const refusal = await signUp({ display_name: " ", email: "ann@home", password: "short", phone: "ring me" }).catch(
-        (error) => error,
-    );
+    const refusal = await signUp({
+        display_name: " ",
+        email: "ann@home",
+        password: "short",
+        phone: "ring me",
+    }).catch((error) => error);
     assert.deepEqual(refusal.fields, {
         display_name: "Enter your name.",
         email: "Enter an address like name@example.org.",
@@ -41,8 +48,14 @@ test("each faulty field of a sign-up gets its own message", async () => {
 
 test("an address has one account, also when it signs up several times at once", async () => {
     const email = newAddress();
-    const tries = await Promise.allSettled([email, email.toUpperCase(), email].map((email) => signUp({ email })));
-    assert.deepEqual(tries.map(({ reason }) => reason?.code).sort(), ["email_taken", "email_taken", undefined]);
+    const tries = await Promise.allSettled(
+        [email, email.toUpperCase(), email].map((email) => signUp({ email })),
+    );
+    assert.deepEqual(tries.map(({ reason }) => reason?.code).sort(), [
+        "email_taken",
+        "email_taken",
+        undefined,
+    ]);
 });
 
 test("a wrong password and an unknown address get the same answer", async () => {
@@ -122,7 +135,11 @@ test("someone without a password can set one", async () => {
 
 test("a profile edit changes what it names, and never the address or its confirmation", async () => {
     const ann = await signUp({ phone: "0117 496 0000" });
-    const edited = await ann.patch("/me", { display_name: "Änne", email: newAddress(), email_confirmed: true });
+    const edited = await ann.patch("/me", {
+        display_name: "Änne",
+        email: newAddress(),
+        email_confirmed: true,
+    });
     assert.deepEqual(
         [edited.display_name, edited.phone, edited.email, edited.email_confirmed],
         ["Änne", "0117 496 0000", ann.email, false],

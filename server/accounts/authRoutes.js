@@ -1,5 +1,11 @@
 import { normalizeIP } from "@fastify/rate-limit";
-import { codeInput, codeRequestInput, sessionReply, signInInput, signUpInput } from "../../contract/accounts.js";
+import {
+    codeInput,
+    codeRequestInput,
+    sessionReply,
+    signInInput,
+    signUpInput,
+} from "../../contract/accounts.js";
 import { Refusal } from "../../contract/errors.js";
 import { done } from "../../contract/fields.js";
 import { claimAddress, redeemCode, sendCode } from "./codes.js";
@@ -12,7 +18,10 @@ const WRONG_CODE = "That code is wrong or has run out. Check it, or ask for a ne
 
 const signedIn = async (tx, user) => ({ token: await openSession(tx, user.id), user: presentUser(user) });
 
-const withoutToken = (body, reply) => ({ config: { public: true }, schema: { body, response: { 200: reply } } });
+const withoutToken = (body, reply) => ({
+    config: { public: true },
+    schema: { body, response: { 200: reply } },
+});
 
 export default async function authRoutes(app) {
     const { write } = app.store;

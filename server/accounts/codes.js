@@ -28,7 +28,11 @@ export async function sendCode(tx, secret, { email, network }) {
     await spendAllowance(tx, CODES_IN_A_ROW, email);
 
     const code = String(randomInt(1_000_000)).padStart(6, "0");
-    const fresh = { code_hash: hashOf(secret, email, code), tries: 0, expires_at: shifted(tx.now, CODE_LIFE) };
+    const fresh = {
+        code_hash: hashOf(secret, email, code),
+        tries: 0,
+        expires_at: shifted(tx.now, CODE_LIFE),
+    };
     await tx.db
         .insertInto("sign_in_codes")
         .values({ email, ...fresh })
@@ -52,7 +56,8 @@ export async function redeemCode(tx, secret, { email, code }) {
     return true;
 }
 
-export const forgetCode = ({ db }, email) => db.deleteFrom("sign_in_codes").where("email", "=", email).execute();
+export const forgetCode = ({ db }, email) =>
+    db.deleteFrom("sign_in_codes").where("email", "=", email).execute();
 
 /** The account of someone who has just shown that they read the address's mail. `caller` is their session. */
 export async function claimAddress(tx, { email, display_name, phone, password_hash }, caller) {

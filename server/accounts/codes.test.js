@@ -20,14 +20,19 @@ test("a code signs a newcomer up, confirmed and without a password", async () =>
     const code = await codeFor(email);
     const ann = await verify({ email, code, display_name: "Ann", phone: "0117 496 0000" });
     const { display_name, phone, email_confirmed, has_password } = await ann.get("/me");
-    assert.deepEqual([display_name, phone, email_confirmed, has_password], ["Ann", "0117 496 0000", true, false]);
+    assert.deepEqual(
+        [display_name, phone, email_confirmed, has_password],
+        ["Ann", "0117 496 0000", true, false],
+    );
 });
 
 test("a newcomer who gave no name is asked for one, and keeps their code", async () => {
     const email = newAddress();
     const code = await codeFor(email);
     await assert.rejects(verify({ email, code: otherThan(code) }), WRONG);
-    await assert.rejects(verify({ email, code }), { fields: { display_name: "You are new here. Enter your name." } });
+    await assert.rejects(verify({ email, code }), {
+        fields: { display_name: "You are new here. Enter your name." },
+    });
     assert.equal((await verify({ email, code, display_name: "Ann" })).email, email);
 });
 
@@ -43,7 +48,11 @@ test("a code signs a confirmed account in and changes nothing in it", async () =
     const ann = await signUpConfirmed();
     const code = await codeFor(ann.email);
     const pasted = ` ${code.slice(0, 3)} ${code.slice(3)} is your code\n`;
-    const again = await verify({ email: ann.email.toUpperCase(), code: pasted, display_name: "Someone else" });
+    const again = await verify({
+        email: ann.email.toUpperCase(),
+        code: pasted,
+        display_name: "Someone else",
+    });
     assert.deepEqual(await again.get("/me"), await ann.get("/me"));
     assert.equal((await signIn(ann.email)).display_name, "Ann");
 });
@@ -97,7 +106,10 @@ test("confirming from inside the account keeps its password and sessions, and br
     assert.deepEqual((await phone.get("/home")).invites, []);
 
     const confirmed = await verify({ email: phone.email, code: await codeFor(phone.email) }, phone);
-    assert.deepEqual([confirmed.token, confirmed.email_confirmed, confirmed.has_password], [phone.token, true, true]);
+    assert.deepEqual(
+        [confirmed.token, confirmed.email_confirmed, confirmed.has_password],
+        [phone.token, true, true],
+    );
     assert.equal((await laptop.get("/home")).invites[0].target_id, group.id);
 });
 

@@ -12,11 +12,14 @@ const LIMITED = { status: 429, code: "rate_limited" };
 
 /** The status of a request that seems to come from this network address. */
 async function postFrom(remoteAddress, path, payload) {
-    return (await server.app.inject({ method: "POST", url: `/api${path}`, payload, remoteAddress })).statusCode;
+    return (await server.app.inject({ method: "POST", url: `/api${path}`, payload, remoteAddress }))
+        .statusCode;
 }
 
 const guess = (email, count) =>
-    times(count, (index) => postFrom(`192.0.2.${index}`, "/auth/sign-in", { email, password: "a wrong guess" }));
+    times(count, (index) =>
+        postFrom(`192.0.2.${index}`, "/auth/sign-in", { email, password: "a wrong guess" }),
+    );
 
 test("an account takes ten wrong passwords in a quarter of an hour, from however many places", async (t) => {
     stopClock(t);
@@ -25,7 +28,10 @@ test("an account takes ten wrong passwords in a quarter of an hour, from however
         assert.deepEqual((await guess(email, 13)).sort(), [...Array(10).fill(401), 429, 429, 429]);
     }
     await assert.rejects(signIn(ann.email), { ...LIMITED, message: /Try again in 15 minutes/ });
-    await assert.rejects(ann.put("/me/password", { current_password: PASSWORD, password: PASSWORD }), LIMITED);
+    await assert.rejects(
+        ann.put("/me/password", { current_password: PASSWORD, password: PASSWORD }),
+        LIMITED,
+    );
     assert.equal((await signIn(bob.email)).id, bob.id);
 
     t.mock.timers.tick(15 * MINUTE);
@@ -61,7 +67,11 @@ test("300 people at one venue all sign up and all get a code", async () => {
     const statuses = await times(300, async () => {
         const email = newAddress();
         return [
-            await postFrom("198.51.100.7", "/auth/sign-up", { email, display_name: "Guest", password: PASSWORD }),
+            await postFrom("198.51.100.7", "/auth/sign-up", {
+                email,
+                display_name: "Guest",
+                password: PASSWORD,
+            }),
             await postFrom("198.51.100.7", "/auth/code", { email }),
         ];
     });

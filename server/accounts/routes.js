@@ -34,7 +34,12 @@ export default async function accountRoutes(app) {
             };
             if (!password_hash) return write(replace);
             const refusal = Refusal.invalid({ current_password: "That is not your current password." });
-            return withPassword(app.store, { email, password: body.current_password ?? "" }, refusal, replace);
+            return withPassword(
+                app.store,
+                { email, password: body.current_password ?? "" },
+                refusal,
+                replace,
+            );
         },
     );
 

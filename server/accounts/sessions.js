@@ -1,5 +1,6 @@
 import { hash, randomBytes } from "node:crypto";
 import { DAY } from "../../contract/time.js";
+import { isOutage } from "../db/outage.js";
 import { prepared } from "../db/prepared.js";
 
 export const SESSION_LIFE = 90 * DAY;
@@ -28,16 +29,23 @@ export async function findSession(store, token) {
 
     const unusedFor = Date.parse(now) - Date.parse(session.last_used_at);
     if (unusedFor >= SESSION_LIFE) return undefined;
-    if (unusedFor >= DAY) {
-        await store.write((tx) =>
-            tx.db
+    if (unusedFor >= DAY) await recordUse(store, session);
+    return session;
+}
+
+async function recordUse(store, { token_hash }) {
+    try {
+        await store.write(({ db, now }) =>
+            db
                 .updateTable("sessions")
                 .set({ last_used_at: now })
-                .where("token_hash", "=", session.token_hash)
+                .where("token_hash", "=", token_hash)
                 .execute(),
         );
+    } catch (error) {
+        // With a full disk people can still read, and a later request records the use.
+        if (!isOutage(error)) throw error;
     }
-    return session;
 }
 
 /** Ends one of the user's sessions (`only`), all but one (`except`), or all, and closes their sockets. */

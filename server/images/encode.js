@@ -4,7 +4,8 @@ import { IMAGE_LIMITS, IMAGE_SIZES } from "../../contract/images.js";
 // Photos only. SVG, for one, is a program that can be made to run for long.
 const READERS = ["Jpeg", "Png", "Webp", "Nsgif", "Heif"].map((format) => `VipsForeignLoad${format}Buffer`);
 
-const notAPicture = () => Refusal.invalid({ image: "That is not a picture. Choose a JPEG, PNG, WebP or GIF." });
+const notAPicture = () =>
+    Refusal.invalid({ image: "That is not a picture. Choose a JPEG, PNG, WebP or GIF." });
 
 let loading;
 
@@ -27,7 +28,10 @@ export async function encodeImage(upload, kind) {
 
     const { width, height } = await image.metadata().catch(refuse);
     if (width * height > IMAGE_LIMITS.pixels) {
-        throw new Refusal("too_large", `Choose a picture of at most ${IMAGE_LIMITS.pixels / 1e6} megapixels.`);
+        throw new Refusal(
+            "too_large",
+            `Choose a picture of at most ${IMAGE_LIMITS.pixels / 1e6} megapixels.`,
+        );
     }
     return image
         .resize(...IMAGE_SIZES[kind])

@@ -8,7 +8,8 @@ import { serverForThisFile } from "../testing/suite.js";
 
 const server = await serverForThisFile();
 
-const canvas = (width, height, background = "red") => sharp({ create: { width, height, channels: 3, background } });
+const canvas = (width, height, background = "red") =>
+    sharp({ create: { width, height, channels: 3, background } });
 const picture = await canvas(40, 30).png().toBuffer();
 
 async function upload(person, path, file, type = "image/jpeg") {
@@ -23,7 +24,10 @@ test("a phone's large, sideways photo comes back small, upright and without its 
     // Stored with blue on the left, to be shown turned a quarter clockwise: blue on top.
     const photo = await canvas(4032, 3024)
         .composite([{ input: await canvas(2016, 3024, "blue").png().toBuffer(), left: 0, top: 0 }])
-        .withExif({ IFD0: { Make: "SecretCam" }, IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 0/1" } })
+        .withExif({
+            IFD0: { Make: "SecretCam" },
+            IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 0/1" },
+        })
         .withMetadata({ orientation: 6 })
         .jpeg()
         .toBuffer();
@@ -36,7 +40,10 @@ test("a phone's large, sideways photo comes back small, upright and without its 
     assert.equal(headers["content-type"], "image/webp");
     assert.deepEqual([width, height], [384, 384]);
     assert.deepEqual([exif, xmp, icc, orientation].filter(Boolean), []);
-    const [red, , blue] = await sharp(rawPayload).extract({ left: 370, top: 10, width: 1, height: 1 }).raw().toBuffer();
+    const [red, , blue] = await sharp(rawPayload)
+        .extract({ left: 370, top: 10, width: 1, height: 1 })
+        .raw()
+        .toBuffer();
     assert.ok(blue > 200 && red < 50, "the top right corner is blue");
 });
 
@@ -102,7 +109,10 @@ test("a cover is seen by exactly those who see its group", async () => {
 
     assert.equal((await member.get(`/groups/${group.id}`)).cover_url, url);
     assert.deepEqual(await statuses(), [200, 404]);
-    assert.equal((await download(outsider, url)).body, (await download(outsider, `/images/${randomUUID()}`)).body);
+    assert.equal(
+        (await download(outsider, url)).body,
+        (await download(outsider, `/images/${randomUUID()}`)).body,
+    );
     await owner.delete(`/groups/${group.id}/members/${member.id}`);
     assert.deepEqual(await statuses(), [404, 404]);
     await owner.patch(`/groups/${group.id}`, { visibility: "open" });

@@ -20,7 +20,10 @@ const uploading = (schema) => ({
     schema: { ...schema, description: "The body is the picture's file, as it is." },
     bodyLimit: IMAGE_LIMITS.bytes,
     errorHandler: (error, ...exchange) =>
-        sendRefusal(error.statusCode === 413 ? new Refusal("too_large", IMAGE_TOO_HEAVY) : error, ...exchange),
+        sendRefusal(
+            error.statusCode === 413 ? new Refusal("too_large", IMAGE_TOO_HEAVY) : error,
+            ...exchange,
+        ),
 });
 
 async function routes(app) {
@@ -61,7 +64,9 @@ async function routes(app) {
         return setCover(request, await receive(request, "cover"));
     });
 
-    app.delete("/groups/:id/cover", { schema: { params: idParams, response } }, (request) => setCover(request, null));
+    app.delete("/groups/:id/cover", { schema: { params: idParams, response } }, (request) =>
+        setCover(request, null),
+    );
 
     app.get("/images/:id", { schema: { params: idParams } }, async ({ params, userId }, reply) => {
         const content = await readImage(read(), params.id, userId);

@@ -6,7 +6,8 @@ import { prepared } from "../db/prepared.js";
 
 const HOLDERS = { avatar: ["users", "avatar_id"], cover: ["groups", "cover_id"] };
 
-export const deleteImageOf = ({ db }, ownerId) => db.deleteFrom("images").where("owner_id", "=", ownerId).execute();
+export const deleteImageOf = ({ db }, ownerId) =>
+    db.deleteFrom("images").where("owner_id", "=", ownerId).execute();
 
 /** Gives the locked user or group a new picture, or with null none. Returns its id. */
 export async function replaceImage(tx, kind, ownerId, content) {

@@ -28,6 +28,7 @@ export function accountSteps(server) {
             await stranger.post("/auth/code", { email });
             return (await mailbox.next(email, /\d{6}/)).code;
         },
-        verify: async (details, caller = stranger) => asPerson(await caller.post("/auth/code/verify", details)),
+        verify: async (details, caller = stranger) =>
+            asPerson(await caller.post("/auth/code/verify", details)),
     };
 }

@@ -24,7 +24,6 @@ export const up = (db, { bytes }) =>
             last_used_at timestamptz not null
         );
         create index sessions_by_user on sessions (user_id);
-        create index sessions_by_last_use on sessions (last_used_at);
 
         create table sign_in_codes (
             email text primary key,
