@@ -1,11 +1,10 @@
 import { Refusal } from "../../contract/errors.js";
-import { IMAGE_LIMITS, IMAGE_SIZES } from "../../contract/images.js";
+import { IMAGE_LIMITS, IMAGE_SIZES, NOT_A_PICTURE } from "../../contract/images.js";
 
 // Photos only. SVG, for one, is a program that can be made to run for long.
 const READERS = ["Jpeg", "Png", "Webp", "Nsgif", "Heif"].map((format) => `VipsForeignLoad${format}Buffer`);
 
-const notAPicture = () =>
-    Refusal.invalid({ image: "That is not a picture. Choose a JPEG, PNG, WebP or GIF." });
+const notAPicture = () => Refusal.invalid({ image: NOT_A_PICTURE });
 
 let loading;
 

@@ -53,6 +53,7 @@ test("each usual format is taken, whatever it is labelled as", async () => {
         const file = await canvas(64, 64).toFormat(format).toBuffer();
         assert.equal((await upload(ann, "/me/avatar", file, "application/octet-stream")).status, 200, format);
     }
+    assert.equal((await ann.send("PUT", "/me/avatar", picture)).statusCode, 200, "with no label");
 });
 
 test("what is not a picture is refused in words, and the old picture stays", async () => {

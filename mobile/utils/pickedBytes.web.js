@@ -1,0 +1,1 @@
+export const bytesOf = async (asset) => new Uint8Array(await asset.file.arrayBuffer());
