@@ -24,4 +24,6 @@ module.exports = {
     globalSetup: "<rootDir>/testing/startServer.js",
     globalTeardown: "<rootDir>/testing/stopServer.js",
     testTimeout: 120_000,
+    // Idle connections to the test server would hold the process open.
+    forceExit: true,
 };
