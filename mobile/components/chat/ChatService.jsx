@@ -1,4 +1,9 @@
-/** No props. Mounted once, inside the navigation container, while signed in. */
+import { useLiveChat } from "../../hooks/chat";
+import { useForgetting } from "../../hooks/forgetting";
+
+/** Mounted once while someone is signed in. */
 export function ChatService() {
+    useLiveChat();
+    useForgetting();
     return null;
 }

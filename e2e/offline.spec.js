@@ -1,0 +1,107 @@
+import { bodiesIn, say } from "../server/testing/chat.js";
+import { groupOfTwo, said, send } from "./support/chat.js";
+import { button, expect, field, test, text } from "./support/test.js";
+
+const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+async function openChat(server, phone) {
+    const scene = await groupOfTwo(server);
+    const anas = await scene.ana.connect();
+    await say(anas, scene.group, "Pitch 2");
+    const page = await phone(scene.ben, `/threads/${scene.group.id}`);
+    await expect(said(page, "Pitch 2")).toBeVisible();
+    await expect.poll(() => stored(page)).toContain("Pitch 2");
+    return { ...scene, anas, page };
+}
+
+/** Makes the server unreachable while the page still loads, as for an installed app. Returns the undoing. */
+async function cutOffServer(page) {
+    let isCut = true;
+    await page.route(/\/(api|socket\.io)\//, (route) => (isCut ? route.abort() : route.continue()));
+    await page.routeWebSocket(/socket\.io/, (socket) => (isCut ? socket.close() : socket.connectToServer()));
+    await page.reload();
+    return () => (isCut = false);
+}
+
+test("a message written offline shows as sending, and on reconnecting nothing is missed either way", async ({
+    server,
+    phone,
+}) => {
+    const { ana, group, anas, page } = await openChat(server, phone);
+    await page.context().setOffline(true);
+    await expect(text(page, "Offline. Messages go out")).toBeVisible();
+    await send(page, "On my way");
+    await expect(said(page, "sending")).toBeVisible();
+    await say(anas, group, "While you were away");
+    expect(await bodiesIn(ana, group)).not.toContain("On my way");
+
+    await page.context().setOffline(false);
+    await anas.hears("message:new", ({ body }) => body === "On my way");
+    await expect(said(page, "sending")).toHaveCount(0);
+    for (const words of ["Pitch 2", "While you were away", "On my way"])
+        await expect(said(page, words)).toBeVisible();
+    await expect(text(page, "Offline")).toHaveCount(0);
+});
+
+test("a start with no server shows the saved chat, and unsent messages outlive a restart", async ({
+    server,
+    phone,
+}) => {
+    const { ana, group, page } = await openChat(server, phone);
+    const reconnect = await cutOffServer(page);
+    await expect(said(page, "Pitch 2")).toBeVisible();
+    for (const body of ["One", "Two", "Three"]) await send(page, body);
+    await page.reload();
+    await expect(said(page, "sending")).toHaveCount(3);
+
+    reconnect();
+    await expect(said(page, "sending")).toHaveCount(0);
+    expect(await bodiesIn(ana, group)).toEqual(["Pitch 2", "One", "Two", "Three"]);
+});
+
+test("a connection cut between the send and its ack leaves one copy", async ({ server, phone }) => {
+    const { ana, ben, group, page } = await openChat(server, phone);
+    server.app.store.committed.prependListener("chat", ({ payload }) => {
+        if (payload.body !== "Once") return;
+        for (const socket of server.app.io.of("/").sockets.values()) {
+            if (socket.data.userId === ben.id) socket.conn.close(true);
+        }
+    });
+    await send(page, "Once");
+    await send(page, "After");
+    await expect.poll(() => bodiesIn(ana, group)).toEqual(["Pitch 2", "Once", "After"]);
+    await expect(said(page, "sending")).toHaveCount(0);
+    await expect(said(page, "Once")).toHaveCount(1);
+});
+
+test("someone removed while away keeps only their own refused text", async ({ server, phone }) => {
+    const { ana, ben, group, page } = await openChat(server, phone);
+    await page.context().setOffline(true);
+    await send(page, "Am I still in?");
+    await ana.delete(`/groups/${group.id}/members/${ben.id}`);
+    await page.context().setOffline(false);
+
+    await expect(text(page, "This does not exist, or you cannot see it.")).toBeVisible();
+    await expect(said(page, "Am I still in?")).toBeVisible();
+    await expect(said(page, "Pitch 2")).toHaveCount(0);
+    await expect.poll(() => stored(page)).not.toContain("Pitch 2");
+    await button(page, "Discard").click();
+    await expect(text(page, "Not here")).toBeVisible();
+});
+
+test("a group that I am removed from leaves the saved copy, though it is not on screen", async ({
+    server,
+    phone,
+}) => {
+    const { ana, ben, group, page } = await openChat(server, phone);
+    await button(page, "Back").click();
+    await ana.delete(`/groups/${group.id}/members/${ben.id}`);
+    await expect.poll(() => stored(page)).not.toContain("Pitch 2");
+});
+
+test("a session that the server ends takes the saved copy with it", async ({ server, phone }) => {
+    const { ben, page } = await openChat(server, phone);
+    await ben.post("/auth/sign-out");
+    await expect(field(page, "Email")).toBeVisible();
+    await expect.poll(() => stored(page)).not.toContain(ben.id);
+});
