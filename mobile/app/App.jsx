@@ -11,6 +11,7 @@ import { useSession } from "../context/session";
 import { useScheme } from "../hooks/colors";
 import { COLORS } from "../theme";
 import { navigator } from "../utils/navigation";
+import { loadScreens } from "./lazyScreen";
 import { createLinking } from "./links";
 import { LiveUpdates } from "./LiveUpdates";
 import Navigator from "./Navigator";
@@ -29,6 +30,12 @@ const DOCUMENT_TITLE = {
     formatter: (options, route) => `${options?.title ?? route?.name ?? "Home"} · Turnout`,
 };
 
+function reveal() {
+    SplashScreen.hide();
+    // Fetched while a newcomer fills in the form. A screen that needs them asks again and shows the failure.
+    loadScreens().catch(() => {});
+}
+
 export default function App() {
     const [hasFonts, fontError] = useFonts(FONTS);
     const [linking] = useState(createLinking);
@@ -44,7 +51,7 @@ export default function App() {
                     linking={linking}
                     theme={NAVIGATION_THEMES[scheme]}
                     documentTitle={DOCUMENT_TITLE}
-                    onReady={SplashScreen.hide}
+                    onReady={reveal}
                 >
                     <Navigator />
                     {token && <LiveUpdates token={token} />}

@@ -6,13 +6,11 @@ import { useLiveEvents } from "../hooks/events";
 import { useSocketEvent } from "../hooks/socket";
 import { refresh } from "../utils/cache";
 import { openSocket } from "../utils/socket";
-import { preloadScreens } from "./routes";
 
 /** What runs for as long as someone is signed in. After any gap, every screen catches up on what it missed. */
 export function LiveUpdates({ token }) {
     useEffect(() => openSocket(token), [token]);
     useEffect(() => {
-        preloadScreens();
         const foreground = AppState.addEventListener("change", (state) => state === "active" && refresh());
         return () => foreground.remove();
     }, []);

@@ -1,12 +1,18 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { Suspense, useState } from "react";
+import { useState } from "react";
 import { Row } from "../components/Row";
 import { Sheet } from "../components/Sheet";
 import { TabCapsule } from "../components/TabCapsule";
 import { useHome } from "../hooks/home";
+import Discover from "./main/DiscoverScreen";
+import Home from "./main/HomeScreen";
+import Inbox from "./main/InboxScreen";
+import Profile from "./main/ProfileScreen";
 import { TABS } from "./routes";
 
 const Tab = createBottomTabNavigator();
+
+const COMPONENTS = { Home, Discover, Inbox, Profile };
 
 export default function MainTabs({ navigation }) {
     const [isCreating, setCreating] = useState(false);
@@ -22,14 +28,13 @@ export default function MainTabs({ navigation }) {
             <Tab.Navigator
                 backBehavior="history"
                 screenOptions={{ headerShown: false }}
-                screenLayout={({ children }) => <Suspense>{children}</Suspense>}
                 tabBar={(props) => <TabCapsule {...props} onCreate={() => setCreating(true)} />}
             >
-                {Object.entries(TABS).map(([name, { icon, component }]) => (
+                {Object.entries(TABS).map(([name, { icon }]) => (
                     <Tab.Screen
                         key={name}
                         name={name}
-                        component={component}
+                        component={COMPONENTS[name]}
                         options={{ icon, tabBarBadge: badges[name] }}
                     />
                 ))}

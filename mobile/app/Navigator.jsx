@@ -1,21 +1,27 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Suspense } from "react";
+import { Fragment } from "react";
 import { CrashGuard } from "../components/CrashGuard";
 import { useSession } from "../context/session";
-import MainTabs from "./MainTabs";
+import { lazyScreen } from "./lazyScreen";
 import { SCREENS } from "./routes";
+import InviteScreen from "./screens/InviteScreen";
 import SignInScreen from "./screens/SignInScreen";
 
 const Stack = createNativeStackNavigator();
+
+const COMPONENTS = {
+    ...Object.fromEntries(["Main", ...Object.keys(SCREENS)].map((name) => [name, lazyScreen(name)])),
+    Invite: InviteScreen,
+};
 
 /** Sign-in takes a screen's place and not its route, so a link still leads where it did once someone is in. */
 function SessionGate({ isPublic, children }) {
     const userId = useSession((session) => session.userId);
     const isFocused = useIsFocused();
-    if (isPublic) return <Suspense>{children}</Suspense>;
+    if (isPublic) return children;
     if (!userId) return isFocused && <SignInScreen />;
-    return <Suspense key={userId}>{children}</Suspense>;
+    return <Fragment key={userId}>{children}</Fragment>;
 }
 
 const screenLayout = ({ route, children }) => (
@@ -30,12 +36,12 @@ const identityOf = ({ params }) => params?.id ?? params?.code;
 export default function Navigator() {
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-            <Stack.Screen name="Main" component={MainTabs} />
-            {Object.entries(SCREENS).map(([name, { component, title }]) => (
+            <Stack.Screen name="Main" component={COMPONENTS.Main} />
+            {Object.entries(SCREENS).map(([name, { title }]) => (
                 <Stack.Screen
                     key={name}
                     name={name}
-                    component={component}
+                    component={COMPONENTS[name]}
                     options={{ title }}
                     getId={identityOf}
                 />

@@ -1,18 +1,21 @@
-import { lazy, useState } from "react";
+import { useEffect, useState } from "react";
 
-/** A screen whose code the web fetches later. Once `preload` has finished, it shows with no pause. */
-export function lazyScreen(load) {
-    let Loaded;
-    const preload = async () => {
-        const module = await load();
-        Loaded = module.default;
-        return module;
-    };
-    const Loading = lazy(preload);
+let screens;
 
+export const loadScreens = async () => (screens = await import("./laterScreens"));
+
+/** The screen of this name in `laterScreens.js`. Not React.lazy, which holds a screen back for 300 ms. */
+export const lazyScreen = (name) =>
     function LazyScreen(props) {
-        const [Component] = useState(() => Loaded ?? Loading);
-        return <Component {...props} />;
-    }
-    return Object.assign(LazyScreen, { preload });
-}
+        const [{ loaded, error }, setOutcome] = useState({ loaded: screens });
+        useEffect(() => {
+            if (loaded) return;
+            loadScreens().then(
+                (all) => setOutcome({ loaded: all }),
+                (failure) => setOutcome({ error: failure }),
+            );
+        }, [loaded]);
+        if (error) throw error;
+        const Screen = loaded?.[name];
+        return Screen ? <Screen {...props} /> : null;
+    };

@@ -10,10 +10,10 @@ export const authHeaders = (token = useSession.getState().token) =>
 const unreachable = () =>
     new Refusal("unreachable", "Cannot reach the server. Check your connection and try again.");
 
-/** Gives the successful Response, or throws a Refusal. `body` is sent as JSON unless it is a form. */
+/** Gives the successful Response, or throws a Refusal. `body` is sent as JSON if it is a plain object, and else as it is. */
 export async function callServer(method, path, body) {
     const { token } = useSession.getState();
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && Object.getPrototypeOf(body) === Object.prototype;
     const patience = new AbortController();
     const timer = setTimeout(() => patience.abort(), PATIENCE_MILLISECONDS);
     const response = await fetch(`${serverUrl()}/api${path}`, {
