@@ -1,0 +1,74 @@
+import { AppState } from "react-native";
+import { REMINDER_TYPES, reminderKey } from "../../../contract/reminders";
+import { useSession } from "../../context/session";
+import { deviceToken } from "./deviceToken";
+import { withLedger } from "./ledger";
+import { createListeners } from "./listeners";
+import { permission } from "./permission";
+import { matchSchedule, wasShown } from "./schedule";
+import { createChannels, onArrival, onTap, removeAll, scheduledKeys, showNow, unschedule } from "./system";
+
+const receivers = createListeners();
+onArrival(receivers.tell);
+
+const isInFront = () => AppState.currentState !== "background";
+const isReminder = ({ type }) => REMINDER_TYPES.includes(type);
+const mayShow = async () => (await permission.read()) === "granted";
+
+/** What was fetched for one account is dropped if its turn comes after that account has signed out. */
+const forUser = (userId, task) =>
+    withLedger(async (ledger) => userId === useSession.getState().userId && task(ledger));
+
+/** Push with no vendor behind it: the app itself turns notices into notifications. */
+export const pushGateway = {
+    async register() {
+        await createChannels();
+        return deviceToken();
+    },
+
+    /** A notice or a reminder has arrived while the app is in front, where the system shows nothing. */
+    onReceive: receivers.add,
+
+    /** A notification was tapped. */
+    onOpen: onTap,
+
+    /** Shows a notice that has just come from the server, unless this phone has shown it already. */
+    deliver: (userId, notice) =>
+        forUser(userId, async (ledger) => {
+            if (notice.silent) return;
+            const key = isReminder(notice) ? reminderKey(notice) : notice.id;
+            if (isReminder(notice)) {
+                if (wasShown(key, ledger, await scheduledKeys())) return;
+                await unschedule(key);
+            }
+            if (isInFront()) receivers.tell(notice);
+            else if ((isReminder(notice) || !ledger.has(key)) && (await mayShow()))
+                await showNow(key, notice);
+            ledger.set(key, Date.now());
+        }),
+
+    /** Keeps the phone's scheduled reminders equal to the server's plan. */
+    follow: (userId, plan) =>
+        forUser(userId, async (ledger) => matchSchedule((await mayShow()) ? plan : [], ledger)),
+
+    /**
+     * Takes the latest notices, and shows those that came while the app was away. In front, the bell has
+     * them. Reminders are left to the schedule, since one found late may be for an event that has begun.
+     */
+    catchUp: (userId, notices) =>
+        forUser(userId, async (ledger) => {
+            const shows = !isInFront() && (await mayShow());
+            for (const notice of [...notices].reverse()) {
+                if (isReminder(notice)) continue;
+                if (shows && !ledger.has(notice.id) && !notice.read && !notice.silent)
+                    await showNow(notice.id, notice);
+                ledger.set(notice.id, Date.now());
+            }
+        }),
+
+    clear: () =>
+        withLedger(async (ledger) => {
+            ledger.clear();
+            await removeAll();
+        }),
+};
