@@ -43,7 +43,7 @@ export async function markAllRead() {
 /** Goes to what a notice or a scheduled reminder is about. If it cannot be marked read, it stays unread. */
 export async function openNotice({ id, read, type, target_type, target_id }) {
     if (id && !read) markRead(id).catch(() => {});
-    const invite = type === "invite" && (await findInvite(target_id));
+    const invite = ["invite", "nudge"].includes(type) && (await findInvite(target_id));
     if (invite) navigator.navigate("Invite", { code: invite.code });
     else navigator.navigate(SCREEN_OF[target_type], { id: target_id });
 }

@@ -13,6 +13,7 @@ onArrival(receivers.tell);
 
 const isInFront = () => AppState.currentState !== "background";
 const isReminder = ({ type }) => REMINDER_TYPES.includes(type);
+const keyOf = (notice) => (isReminder(notice) ? reminderKey(notice) : notice.id);
 const mayShow = async () => (await permission.read()) === "granted";
 
 /** What was fetched for one account is dropped if its turn comes after that account has signed out. */
@@ -36,14 +37,13 @@ export const pushGateway = {
     deliver: (userId, notice) =>
         forUser(userId, async (ledger) => {
             if (notice.silent) return;
-            const key = isReminder(notice) ? reminderKey(notice) : notice.id;
-            if (isReminder(notice)) {
-                if (wasShown(key, ledger, await scheduledKeys())) return;
-                await unschedule(key);
-            }
+            const key = keyOf(notice);
+            const waiting = await scheduledKeys();
+            // Catching up in front records other notices without showing them, so their toast is still owed.
+            if (wasShown(key, ledger, waiting) && (isReminder(notice) || !isInFront())) return;
+            if (waiting.has(key)) await unschedule(key);
             if (isInFront()) receivers.tell(notice);
-            else if ((isReminder(notice) || !ledger.has(key)) && (await mayShow()))
-                await showNow(key, notice);
+            else if (await mayShow()) await showNow(key, notice);
             ledger.set(key, Date.now());
         }),
 
@@ -53,16 +53,19 @@ export const pushGateway = {
 
     /**
      * Takes the latest notices, and shows those that came while the app was away. In front, the bell has
-     * them. Reminders are left to the schedule, since one found late may be for an event that has begun.
+     * them. A reminder may be for an event long begun, so it counts only if its alarm here is running late.
      */
     catchUp: (userId, notices) =>
         forUser(userId, async (ledger) => {
             const shows = !isInFront() && (await mayShow());
+            const waiting = await scheduledKeys();
             for (const notice of [...notices].reverse()) {
-                if (isReminder(notice)) continue;
-                if (shows && !ledger.has(notice.id) && !notice.read && !notice.silent)
-                    await showNow(notice.id, notice);
-                ledger.set(notice.id, Date.now());
+                const key = keyOf(notice);
+                const isNews = isReminder(notice) ? shows && waiting.has(key) : !ledger.has(key);
+                if (!isNews) continue;
+                if (waiting.has(key)) await unschedule(key);
+                if (shows && !notice.read && !notice.silent) await showNow(key, notice);
+                ledger.set(key, Date.now());
             }
         }),
 

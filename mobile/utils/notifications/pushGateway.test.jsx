@@ -62,6 +62,17 @@ test("a reminder that the phone has shown is not scheduled again before the job'
     expect([bannerTexts(), notificationCentre.scheduled.size]).toEqual([[notice.body], 0]);
 });
 
+test("catching up shows a reminder whose alarm is late, and not one that has rung", async () => {
+    const { me, event, notice, setClock, phone } = await reminderScene();
+    closeApp();
+    setClock(60_000);
+    await pushGateway.catchUp(me.id, [notice]);
+    await phone();
+    await pushGateway.catchUp(me.id, [notice]);
+    expect(bannerTexts()).toEqual([notice.body]);
+    await expectScheduled(event, [1]);
+});
+
 test("a notice is shown once between the socket and the background task, and a silenced one never", async () => {
     const { host, me, event } = await goingScene();
     AppState.currentState = "background";

@@ -27,8 +27,10 @@ async function stop() {
 TaskManager.defineTask(TASK, async () => {
     const { userId } = useSession.getState();
     try {
-        await followPlan(userId, (await api.get("/reminders", planReply)).items);
+        // In this order, a reminder that has left the plan by being sent is shown before it is unscheduled.
+        const plan = await api.get("/reminders", planReply);
         await catchUpOnNotices(userId);
+        await followPlan(userId, plan.items);
         return Success;
     } catch ({ code }) {
         // The session was ended from elsewhere, and the task must not finish before its reminders are gone.
