@@ -1,4 +1,78 @@
-/** { scopeType, scopeId } */
-export default function PollFormScreen() {
-    return null;
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
+import * as z from "zod";
+import { pollInput } from "../../../contract/polls";
+import { Button } from "../../components/Button";
+import { FormError, FormField } from "../../components/Form";
+import { Header } from "../../components/Header";
+import { optionalTime, OptionalTimeField } from "../../components/OptionalTimeField";
+import { BLANK_OPTION, OptionFields } from "../../components/polls/OptionFields";
+import { ToggleRow } from "../../components/Row";
+import { Footer, Screen } from "../../components/Screen";
+import { useDiscardGuard, useSubmit } from "../../hooks/form";
+import { createPoll } from "../../hooks/polls";
+
+const BLANK = { question: "", options: [BLANK_OPTION, BLANK_OPTION], anonymous: true, closes_at: "" };
+
+/** The contract's rules for the options, with each problem moved to its option's field. */
+const options = z.array(z.object({ words: z.string() })).transform((fields, context) => {
+    const { data, error } = pollInput.shape.options.safeParse(fields.map(({ words }) => words));
+    for (const { path, message } of error?.issues ?? []) {
+        context.addIssue({ code: "custom", path: [...path, "words"], message });
+    }
+    return data;
+});
+
+const pollForm = pollInput
+    .pick({ question: true, anonymous: true })
+    .extend({ options, closes_at: optionalTime });
+
+export default function PollFormScreen({ route, navigation }) {
+    const form = useForm({ resolver: zodResolver(pollForm), defaultValues: BLANK });
+    const { control } = form;
+    const { field: anonymous } = useController({ control, name: "anonymous" });
+    const markSaved = useDiscardGuard(form);
+    const [submit, isBusy] = useSubmit(form, async (details) => {
+        await createPoll({ ...details, scope_type: route.params.scopeType, scope_id: route.params.scopeId });
+        markSaved();
+        // After a reload, only Home is underneath.
+        if (navigation.getState().routes.length > 2) navigation.goBack();
+        else navigation.replace("Polls", route.params);
+    });
+
+    return (
+        <Screen
+            scrolls
+            header={<Header title="New poll" />}
+            offlineNote="Offline. Creating a poll needs a connection."
+            footer={
+                <Footer>
+                    <FormError control={control} />
+                    <Button label="Create poll" size="large" isBusy={isBusy} onPress={submit} />
+                </Footer>
+            }
+        >
+            <FormField
+                control={control}
+                name="question"
+                label="Question"
+                placeholder="What should be decided?"
+            />
+            <OptionFields control={control} />
+            <OptionalTimeField
+                control={control}
+                name="closes_at"
+                label="Closes"
+                placeholder="When an organizer closes it"
+                clearLabel="Remove closing time"
+            />
+            <ToggleRow
+                icon={anonymous.value ? "eye-off-outline" : "eye-outline"}
+                title="Anonymous"
+                note={`${anonymous.value ? "Everyone sees counts only, organizers too." : "Everyone sees who chose what."} This cannot be changed later.`}
+                value={anonymous.value}
+                onChange={anonymous.onChange}
+            />
+        </Screen>
+    );
 }
