@@ -30,7 +30,8 @@ export async function addToCalendar(event) {
     );
     const earlier = nearby.find(({ notes }) => notes?.includes(mark));
     if (earlier) {
-        await Calendar.updateEventAsync(earlier.id, details);
+        // An update drops the alerts that it is not given, and the person may have set their own.
+        await Calendar.updateEventAsync(earlier.id, { ...details, alarms: earlier.alarms });
         return "updated";
     }
     await Calendar.createEventAsync((await usualCalendar(calendars)).id, details);
