@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import contentDisposition from "content-disposition";
 import readExcelFile from "read-excel-file/node";
-import { currentTime } from "../../contract/time.js";
+import { currentTime, HOUR } from "../../contract/time.js";
 import { answer, answerInTurn, createEvent, stopClock } from "../testing/scenes.js";
 import { serverForThisFile } from "../testing/suite.js";
 
@@ -11,6 +11,9 @@ const server = await serverForThisFile();
 const { write } = server.app.store;
 
 const openEvent = (host, details) => createEvent(host, { visibility: "open", ...details });
+
+// A sheet holds a date as a fraction of days, which can read back a millisecond short.
+const timeIn = (row) => new Date(row.at(-1).getTime() + 1).toISOString().slice(0, 16);
 
 async function exportOf(organizer, event) {
     const { rawPayload, headers } = await organizer.send("GET", `/events/${event.id}/export`);
@@ -39,7 +42,6 @@ test("one row for each answer, with amounts as numbers and times in the event's 
     });
 
     const { header, rows, name } = await exportOf(host, event);
-    const inBerlin = new Date("2031-07-02T00:30:00Z");
     assert.equal(name, "Friday football 2031-07-04.xlsx");
     assert.deepEqual(header, ["Name", "Email", "RSVP", "Paid", "Amount", "Checked in", "RSVP time"]);
     assert.deepEqual(
@@ -51,8 +53,20 @@ test("one row for each answer, with amounts as numbers and times in the event's 
             [dev.name, null, "Not going", "No", 0, "No"],
         ],
     );
-    // A sheet holds a date as a fraction of days, which can read back a millisecond out.
-    for (const row of rows) assert.ok(Math.abs(row.at(-1) - inBerlin) <= 1);
+    assert.deepEqual(rows.map(timeIn), Array(4).fill("2031-07-02T00:30"));
+});
+
+test("times on each side of a clock change are as the clocks read", async (t) => {
+    stopClock(t, "2031-03-30T00:30:00.000Z");
+    const [host, ann] = await server.people(2);
+    const event = await openEvent(host, { tz: "Europe/Berlin" });
+    await answer(host, event);
+    t.mock.timers.tick(HOUR);
+    await answer(ann, event);
+    assert.deepEqual((await exportOf(host, event)).rows.map(timeIn), [
+        "2031-03-30T01:30",
+        "2031-03-30T03:30",
+    ]);
 });
 
 test("an amount follows its currency's decimals", async () => {

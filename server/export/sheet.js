@@ -1,21 +1,33 @@
+import { LRUCache } from "lru-cache";
 import { IANAZone } from "luxon";
 import writeExcelFile from "write-excel-file/node";
 import { decimalsOf, toMajorUnits } from "../../contract/money.js";
-import { MINUTE } from "../../contract/time.js";
+import { DAY, MINUTE } from "../../contract/time.js";
 
 /** In the order of the sheet. */
 const STATUS_IN_WORDS = { going: "Going", waitlist: "Waitlist", maybe: "Maybe", not_going: "Not going" };
 const STATUSES = Object.keys(STATUS_IN_WORDS);
 
-/** A spreadsheet reads "_x0041_" as "A". */
-const escape = (character) => `_x${character.charCodeAt(0).toString(16).padStart(4, "0")}_`;
-const LOOKS_ESCAPED = /_(?=x[\da-f]{1,4}_)/gi;
-
 /** The text format keeps "=1+1" as text also when the cell is edited. */
 function text(words) {
-    // The writer looks strings up in a plain object, where a name such as "constructor" breaks the file.
-    const value = words.replace(words in {} ? /^./ : LOOKS_ESCAPED, escape);
-    return { type: String, format: "@", value };
+    // A spreadsheet reads "_x0041_" as "A", unless its underscore is written in the same way.
+    const escaped = words.replace(/_(?=x[\da-f]{1,4}_)/gi, "_x005F_");
+    // The writer looks strings up in a plain object, where "constructor" breaks the file. It drops NULs after.
+    return { type: String, format: "@", value: escaped in {} ? `${escaped}\0` : escaped };
+}
+
+/** Gives a function from a time to what the zone's clocks read then, since a cell's date has no zone. */
+function clockOf(tz) {
+    const zone = IANAZone.create(tz);
+    // Asking the zone is slow, so only on a day when its clocks change is it asked for each row.
+    const offsetAtStartOf = new LRUCache({ max: 1000, memoMethod: (day) => zone.offset(day * DAY) });
+    return (time) => {
+        const day = Math.floor(time / DAY);
+        const offset = offsetAtStartOf.memo(day);
+        return new Date(
+            time + (offset === offsetAtStartOf.memo(day + 1) ? offset : zone.offset(time)) * MINUTE,
+        );
+    };
 }
 
 const yesOrNo = (isSo) => (isSo ? "Yes" : "No");
@@ -24,13 +36,8 @@ function columnsFor({ currency, tz }) {
     const amountFormat = (0).toFixed(decimalsOf(currency));
     const amount = (cents) => ({ type: Number, format: amountFormat, value: toMajorUnits(cents, currency) });
 
-    // A cell's date has no zone, so it holds what the event's clocks read.
-    const zone = IANAZone.create(tz);
-    const clockTime = (time) => ({
-        type: Date,
-        format: "yyyy-mm-dd hh:mm",
-        value: new Date(time + zone.offset(time) * MINUTE),
-    });
+    const clockAt = clockOf(tz);
+    const date = (time) => ({ type: Date, format: "yyyy-mm-dd hh:mm", value: clockAt(Date.parse(time)) });
 
     return [
         { title: "Name", width: 30, cell: ({ display_name }) => text(display_name) },
@@ -39,12 +46,7 @@ function columnsFor({ currency, tz }) {
         { title: "Paid", width: 8, cell: ({ paid }) => yesOrNo(paid) },
         { title: "Amount", width: 14, align: "right", cell: ({ paid_cents }) => amount(paid_cents) },
         { title: "Checked in", width: 13, cell: ({ checked_in }) => yesOrNo(checked_in) },
-        {
-            title: "RSVP time",
-            width: 18,
-            align: "right",
-            cell: ({ updated_at }) => clockTime(Date.parse(updated_at)),
-        },
+        { title: "RSVP time", width: 18, align: "right", cell: ({ updated_at }) => date(updated_at) },
     ];
 }
 
