@@ -1,9 +1,8 @@
 import { eventReply } from "../../contract/events";
 import { pageOf } from "../../contract/fields";
-import { attendeesReply } from "../../contract/rsvps";
 import { api } from "../utils/api";
 import { cache, refresh, remember } from "../utils/cache";
-import { useResource } from "./resource";
+import { usePagedList, useResource } from "./resource";
 import { useSocketEvent } from "./socket";
 
 export const eventsReply = pageOf(eventReply);
@@ -16,11 +15,7 @@ export function useEventDetails(id) {
     return useResource(id ? pathOf(id) : null, eventReply, { fallbackData });
 }
 
-export const useFirstGoing = (event, limit) =>
-    useResource(
-        event.has_joined ? `${pathOf(event.id)}/attendees?status=going&limit=${limit}` : null,
-        attendeesReply,
-    );
+export const usePastEvents = () => usePagedList("/events?when=past", eventsReply);
 
 /** Shows the event that the server replied with, and reads again the lists that hold it. */
 function keep(event) {
@@ -33,12 +28,31 @@ export const createEvent = async (details) => keep(await api.post("/events", det
 
 export const editEvent = async (id, edits) => keep(await api.patch(pathOf(id), edits, eventReply));
 
+export const cancelEvent = async (id) => keep(await api.post(`${pathOf(id)}/cancel`, undefined, eventReply));
+
 export const answerEvent = async (id, status) =>
     keep(await api.put(`${pathOf(id)}/rsvp`, { status }, eventReply));
 
+const QUIET_MILLISECONDS = 1000;
+const changedEvents = new Set();
+let isCatchingUp = false;
+
+/** Reads at once. In a rush it then rests between reads, and always ends on the last state. */
+async function catchUp({ event_id }) {
+    changedEvents.add(pathOf(event_id));
+    if (isCatchingUp) return;
+    isCatchingUp = true;
+    while (changedEvents.size > 0) {
+        const paths = [...changedEvents];
+        changedEvents.clear();
+        await refresh(...paths, "/home", "/events?", "/groups/");
+        await new Promise((resolve) => setTimeout(resolve, QUIET_MILLISECONDS));
+    }
+    isCatchingUp = false;
+}
+
 /** Someone else's answer can move my place in the queue, so the event is read again and not just patched. */
 export function useLiveEvents() {
-    const catchUp = ({ event_id }) => refresh(pathOf(event_id), "/home", "/groups/");
     useSocketEvent("rsvp:changed", catchUp);
     useSocketEvent("event:changed", catchUp);
 }

@@ -1,8 +1,7 @@
 import { sql } from "kysely";
 import { PERSON_COLUMNS, presentPerson } from "../accounts/people.js";
-import { KEY, mapPage, pageThrough } from "../db/paging.js";
+import { KEY, pageThrough } from "../db/paging.js";
 import { contains } from "../db/search.js";
-import { waitlistPosition } from "./waitlist.js";
 
 const IN_ORDER = { by: { "rsvps.status": KEY.text, "rsvps.seq": KEY.number } };
 
@@ -10,9 +9,7 @@ const selectAttendees = (db, eventId) =>
     db
         .selectFrom("rsvps")
         .innerJoin("users", "users.id", "rsvps.user_id")
-        .innerJoin("events", "events.id", "rsvps.event_id")
         .select([...PERSON_COLUMNS, "rsvps.status", "rsvps.seq", "rsvps.updated_at", "rsvps.promoted_at"])
-        .select(waitlistPosition.as("position"))
         .where("rsvps.event_id", "=", eventId);
 
 const FOR_ORGANIZERS = ["paid", "paid_cents", "checked_in"];
@@ -22,18 +19,39 @@ export async function listAttendees({ db }, eventId, { status, q, ...page }, { o
         .$if(organizes, (rows) => rows.select(FOR_ORGANIZERS))
         .$if(Boolean(status), (rows) => rows.where("rsvps.status", "=", status))
         .$if(Boolean(q), (rows) => rows.where(contains("users.search_text", q)));
-    const attendees = mapPage(await pageThrough(query, IN_ORDER, page), presentPerson);
+    const { items, next } = await pageThrough(query, IN_ORDER, page);
+    const attendees = { items: await present(db, eventId, items), next };
     return organizes ? { ...attendees, ...(await totalsOf(db, eventId)) } : attendees;
 }
 
 /** One row of the organizers' list. */
-export const viewAttendee = async ({ db }, eventId, userId) =>
-    presentPerson(
-        await selectAttendees(db, eventId)
-            .select(FOR_ORGANIZERS)
-            .where("rsvps.user_id", "=", userId)
-            .executeTakeFirstOrThrow(),
-    );
+export async function viewAttendee({ db }, eventId, userId) {
+    const rows = await selectAttendees(db, eventId)
+        .select(FOR_ORGANIZERS)
+        .where("rsvps.user_id", "=", userId)
+        .execute();
+    return (await present(db, eventId, rows))[0];
+}
+
+/** Reads the queue once for all the rows, where counting who is ahead would read it once for each. */
+async function present(db, eventId, rows) {
+    const last = rows.findLast(({ status }) => status === "waitlist");
+    const queue = last
+        ? await db
+              .selectFrom("rsvps")
+              .select("seq")
+              .where("event_id", "=", eventId)
+              .where("status", "=", "waitlist")
+              .where("seq", "<", last.seq)
+              .orderBy("seq")
+              .execute()
+        : [];
+    const positionOf = (row) => 1 + queue.filter(({ seq }) => seq < row.seq).length;
+    return rows.map((row) => ({
+        ...presentPerson(row),
+        position: row.status === "waitlist" ? positionOf(row) : null,
+    }));
+}
 
 export const totalsOf = (db, eventId) =>
     db

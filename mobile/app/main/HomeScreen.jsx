@@ -1,27 +1,42 @@
-import { currentTime, inZone } from "../../../contract/time";
+import { useState } from "react";
 import { View } from "react-native";
-import { Button, IconButton } from "../../components/Button";
-import { EventCard } from "../../components/events/EventCard";
+import { inZone } from "../../../contract/time";
+import { Button, IconButton, TextButton } from "../../components/Button";
+import { Pills } from "../../components/Choices";
+import { EventList } from "../../components/events/EventList";
+import { monthOf } from "../../components/events/wording";
 import { GroupStrip } from "../../components/groups/GroupStrip";
 import { Header } from "../../components/Header";
 import { PendingInvites } from "../../components/invites/PendingInvites";
-import { List } from "../../components/List";
-import { SectionLabel } from "../../components/Row";
+import { needsAnswer } from "../../components/rsvps/standing";
 import { Screen } from "../../components/Screen";
 import { Empty } from "../../components/States";
-import { useHome } from "../../hooks/home";
+import { useSession } from "../../context/session";
+import { useComingEvents, useHome } from "../../hooks/home";
+import { useNow } from "../../hooks/now";
 import { daysFromToday, deviceZone } from "../../utils/dates";
 
-function periodOf({ starts_at, tz }) {
-    const days = daysFromToday(starts_at, tz);
+function periodOf(event, now) {
+    if (event.starts_at <= now) return "Now";
+    const days = daysFromToday(event.starts_at);
     if (days <= 1) return days === 1 ? "Tomorrow" : "Today";
-    return days < 7 ? "Next few days" : inZone(starts_at, tz).toFormat("LLLL yyyy");
+    return days < 7 ? "Next few days" : monthOf(event);
 }
 
 export default function HomeScreen({ navigation }) {
-    const home = useHome();
-    const { events, groups = [], invites = [], unread } = home.data ?? {};
-    const today = inZone(currentTime(), deviceZone()).toFormat("cccc d LLLL");
+    const { groups = [], invites = [], unread } = useHome().data ?? {};
+    const coming = useComingEvents();
+    const now = useNow();
+    const userId = useSession((session) => session.userId);
+    const [filter, setFilter] = useState("all");
+
+    const toAnswer = coming.items?.filter((event) => needsAnswer(event, userId, now)) ?? [];
+    if (filter === "toAnswer" && toAnswer.length === 0) setFilter("all");
+    const filters = [
+        { value: "all", label: "All" },
+        { value: "toAnswer", label: `Needs your answer ${toAnswer.length}` },
+    ];
+    const today = inZone(now, deviceZone()).toFormat("cccc d LLLL");
 
     const header = (
         <Header hasBack={false} eyebrow={today} title="Coming" accent="up">
@@ -47,25 +62,30 @@ export default function HomeScreen({ navigation }) {
 
     return (
         <Screen header={header}>
-            <List
-                list={{ ...home, items: events }}
-                extraData={events}
-                rowHeight={150}
+            <EventList
+                list={filter === "toAnswer" ? { ...coming, items: toAnswer } : coming}
+                periodOf={(event) => periodOf(event, now)}
                 header={
                     <View>
                         <PendingInvites invites={invites} />
                         <GroupStrip groups={groups} />
+                        {toAnswer.length > 0 && (
+                            <View className="pb-3">
+                                <Pills label="Show" options={filters} value={filter} onChange={setFilter} />
+                            </View>
+                        )}
                     </View>
                 }
                 empty={empty}
-                renderItem={(event, index) => (
-                    <>
-                        {(!events[index - 1] || periodOf(events[index - 1]) !== periodOf(event)) && (
-                            <SectionLabel className="pb-3 pt-1">{periodOf(event)}</SectionLabel>
-                        )}
-                        <EventCard event={event} />
-                    </>
-                )}
+                footer={
+                    coming.items && (
+                        <TextButton
+                            label="Past events"
+                            className="mt-1"
+                            onPress={() => navigation.navigate("PastEvents")}
+                        />
+                    )
+                }
             />
         </Screen>
     );

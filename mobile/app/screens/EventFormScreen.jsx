@@ -1,8 +1,16 @@
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
+import { currentTime } from "../../../contract/time";
 import { Button } from "../../components/Button";
-import { blankValues, editsTo, resolverFor, valuesOf } from "../../components/events/eventForm";
+import { EditPreview } from "../../components/events/EditPreview";
+import {
+    blankValues,
+    editsTo,
+    resolverFor,
+    valuesForCopy,
+    valuesOf,
+} from "../../components/events/eventForm";
 import { WhenFields } from "../../components/events/WhenFields";
 import { FormError, FormField } from "../../components/Form";
 import { VisibilityFields } from "../../components/groups/VisibilityFields";
@@ -15,25 +23,40 @@ import { useDiscardGuard, useSubmit } from "../../hooks/form";
 import { api } from "../../utils/api";
 import { newId } from "../../utils/newId";
 
-/** Edits the event `id`, or creates one, in the group `groupId` if that is given. */
+/** Edits the event `id`, duplicates the event `copyOf`, or starts afresh, in the group `groupId` if given. */
 export default function EventFormScreen({ navigation, route: { params = {} } }) {
-    const details = useEventDetails(params.id);
-    if (!params.id || details.data)
-        return <EventForm event={details.data} groupId={params.groupId} navigation={navigation} />;
-    return (
-        <Screen scrolls header={<Header title="Edit event" />}>
-            <Pending resource={details} />
-        </Screen>
-    );
+    const { id, copyOf, groupId } = params;
+    const details = useEventDetails(id ?? copyOf);
+    const source = details.data;
+    if ((id || copyOf) && !source) {
+        return (
+            <Screen scrolls header={<Header title={id ? "Edit event" : "New event"} />}>
+                <Pending resource={details} />
+            </Screen>
+        );
+    }
+    const values = id
+        ? valuesOf(source)
+        : copyOf
+          ? valuesForCopy(source, currentTime())
+          : blankValues(groupId);
+    return <EventForm event={id && source} defaultValues={values} navigation={navigation} />;
 }
 
-function EventForm({ event, groupId, navigation }) {
+/** A retry gets the first try's event back, so whatever was retyped in between is sent after it. */
+async function createOnce(details, clientId) {
+    const event = await createEvent({ ...details, client_id: clientId });
+    const retyped = editsTo(event, details);
+    return Object.keys(retyped).length > 0 ? editEvent(event.id, retyped) : event;
+}
+
+function EventForm({ event, defaultValues, navigation }) {
     // Edits are judged against the event as it was opened, whatever others save meanwhile.
     const [opened] = useState(event);
     const [clientId] = useState(() => newId());
     const isOnline = useIsOnline();
     const form = useForm({
-        defaultValues: opened ? valuesOf(opened) : blankValues(groupId),
+        defaultValues,
         resolver: resolverFor(opened),
     });
     const { control } = form;
@@ -42,7 +65,7 @@ function EventForm({ event, groupId, navigation }) {
     const [submit, isBusy] = useSubmit(form, async ({ invite_members, ...details }) => {
         const { id, group_id } = opened
             ? await editEvent(opened.id, editsTo(opened, details))
-            : await createEvent({ ...details, client_id: clientId });
+            : await createOnce(details, clientId);
         if (invite_members) await api.post("/invites", { target_type: "event", target_id: id, group_id });
         markSaved();
         navigation.popTo("Event", { id });
@@ -50,6 +73,7 @@ function EventForm({ event, groupId, navigation }) {
 
     const footer = (
         <Footer>
+            {opened && <EditPreview control={control} opened={opened} event={event} />}
             <FormError control={control} />
             <Button
                 size="large"

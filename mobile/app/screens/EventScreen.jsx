@@ -7,9 +7,11 @@ import { CalendarButton } from "../../components/calendar/CalendarButton";
 import { Card } from "../../components/Card";
 import { DiscussionButton } from "../../components/chat/DiscussionButton";
 import { VisibilityChip } from "../../components/Chip";
-import { EventFacts } from "../../components/events/EventFacts";
+import { ChangeMark, EventFacts } from "../../components/events/EventFacts";
+import { OrganizerTools } from "../../components/events/OrganizerTools";
 import { Header } from "../../components/Header";
 import { InviteSheet } from "../../components/invites/InviteSheet";
+import { PendingInvites } from "../../components/invites/PendingInvites";
 import { ReminderLine } from "../../components/notices/ReminderLine";
 import { Row } from "../../components/Row";
 import { AnswerBar } from "../../components/rsvps/AnswerBar";
@@ -18,6 +20,7 @@ import { Screen } from "../../components/Screen";
 import { Pending } from "../../components/States";
 import { Text } from "../../components/Text";
 import { useEventDetails } from "../../hooks/events";
+import { useHome } from "../../hooks/home";
 
 export default function EventScreen({ navigation, route: { params } }) {
     const details = useEventDetails(params.id);
@@ -26,7 +29,11 @@ export default function EventScreen({ navigation, route: { params } }) {
     if (!event) {
         return (
             <Screen scrolls header={<Header />}>
-                <Pending resource={details} />
+                {details.error?.code === "not_found" ? (
+                    <InviteOrRefusal id={params.id} details={details} />
+                ) : (
+                    <Pending resource={details} />
+                )}
             </Screen>
         );
     }
@@ -60,6 +67,7 @@ export default function EventScreen({ navigation, route: { params } }) {
                 <Text role="heading" aria-level={1} variant="title">
                     {event.title}
                 </Text>
+                <ChangeMark event={event} detail="title" />
             </View>
             <EventFacts event={event} />
             <AttendanceCard event={event} />
@@ -84,6 +92,7 @@ export default function EventScreen({ navigation, route: { params } }) {
                     />
                 </Card>
             )}
+            {event.can_manage && <OrganizerTools event={event} />}
             <InviteSheet
                 target={{ type: "event", id: event.id, title: event.title }}
                 isOpen={isInviting}
@@ -91,4 +100,10 @@ export default function EventScreen({ navigation, route: { params } }) {
             />
         </Screen>
     );
+}
+
+/** A nudge leads here also for someone who has yet to accept their invite. */
+function InviteOrRefusal({ id, details }) {
+    const invite = useHome().data?.invites.find(({ target_id }) => target_id === id);
+    return invite ? <PendingInvites invites={[invite]} /> : <Pending resource={details} />;
 }

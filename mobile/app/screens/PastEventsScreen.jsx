@@ -1,4 +1,25 @@
-/** No params. */
+import { EventList } from "../../components/events/EventList";
+import { monthOf } from "../../components/events/wording";
+import { Header } from "../../components/Header";
+import { Screen } from "../../components/Screen";
+import { Empty } from "../../components/States";
+import { usePastEvents } from "../../hooks/events";
+
 export default function PastEventsScreen() {
-    return null;
+    const list = usePastEvents();
+    return (
+        <Screen header={<Header eyebrow="Turnout" title="Past events" />}>
+            <EventList
+                list={list}
+                periodOf={monthOf}
+                empty={
+                    <Empty
+                        icon="time-outline"
+                        title="Nothing yet"
+                        message="Your events move here when they end."
+                    />
+                }
+            />
+        </Screen>
+    );
 }

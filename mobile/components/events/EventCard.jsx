@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { currentTime } from "../../../contract/time";
+import { useSession } from "../../context/session";
 import { Card } from "../Card";
 import { Chip } from "../Chip";
+import { needsAnswer } from "../rsvps/standing";
 import { ShareBar } from "../ShareBar";
 import { Text } from "../Text";
 import { DateTile } from "./DateTile";
@@ -13,17 +16,21 @@ const ANSWER_CHIPS = {
     not_going: { label: "Not going" },
 };
 
-function chipFor({ status, my_rsvp, can_manage, has_joined }) {
+function chipFor(event, userId) {
+    const { status, my_rsvp, host_id } = event;
     if (status === "cancelled") return { label: "Cancelled", tone: "danger" };
     if (my_rsvp?.status === "waitlist") return { label: `Waitlist #${my_rsvp.position}`, tone: "waiting" };
     if (my_rsvp) return ANSWER_CHIPS[my_rsvp.status];
-    if (can_manage) return { label: "Hosting", tone: "accent" };
-    return has_joined && status === "scheduled" && { label: "Answer", tone: "accent" };
+    if (host_id === userId) return { label: status === "ended" ? "Hosted" : "Hosting", tone: "accent" };
+    return needsAnswer(event, userId, currentTime()) && { label: "Answer", tone: "accent" };
 }
 
 export function EventCard({ event }) {
     const navigation = useNavigation();
-    const chip = chipFor(event);
+    const chip = chipFor(
+        event,
+        useSession((session) => session.userId),
+    );
     return (
         <Card className="gap-2.5" onPress={() => navigation.navigate("Event", { id: event.id })}>
             <View className="flex-row items-center gap-2.5">
@@ -35,6 +42,11 @@ export function EventCard({ event }) {
                     <Text variant="small" tone="muted" numberOfLines={2}>
                         {dotted(describeStart(event), event.location)}
                     </Text>
+                    {event.status === "scheduled" && event.changes.length > 0 && (
+                        <Text variant="small" tone="waiting">
+                            New {event.changes.map(({ detail }) => detail).join(", new ")}
+                        </Text>
+                    )}
                 </View>
             </View>
             {event.capacity !== null && event.status === "scheduled" && (

@@ -3,13 +3,15 @@ import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { DateTimeField } from "../DateTimeField";
 import { FieldError } from "../Field";
+import { DeadlineField } from "./DeadlineField";
 import { following } from "./eventForm";
 import { TimeZoneField } from "./TimeZoneField";
 
-/** The start, the end that follows it, and their zone. */
+/** The start, the end and the deadline that follow it, and their zone. */
 export function WhenFields({ control }) {
     const start = useController({ control, name: "starts_at" });
     const end = useController({ control, name: "ends_at" });
+    const deadline = useController({ control, name: "rsvp_closes_at" });
     const zone = useController({ control, name: "tz" });
     // A browser's input is empty while a part of it is being retyped.
     const lastWholeStart = useRef(start.field.value);
@@ -17,7 +19,8 @@ export function WhenFields({ control }) {
     function moveStart(wallClock) {
         start.field.onChange(wallClock);
         if (!wallClock) return;
-        end.field.onChange(following(end.field.value, lastWholeStart.current, wallClock));
+        for (const { field } of [end, deadline])
+            field.onChange(following(field.value, lastWholeStart.current, wallClock));
         lastWholeStart.current = wallClock;
     }
 
@@ -47,6 +50,12 @@ export function WhenFields({ control }) {
                 value={zone.field.value}
                 onChange={zone.field.onChange}
                 error={zone.fieldState.error?.message}
+            />
+            <DeadlineField
+                value={deadline.field.value}
+                onChange={deadline.field.onChange}
+                suggested={start.field.value}
+                error={deadline.fieldState.error?.message}
             />
         </>
     );

@@ -2,12 +2,13 @@ import { getLocales } from "expo-localization";
 import { DateTime } from "luxon";
 import { newEventInput, timeProblems } from "../../../contract/events";
 import { amountAsTyped, parseAmount } from "../../../contract/money";
-import { currentTime, fromWallClock, shifted, toWallClock } from "../../../contract/time";
+import { currentTime, DAY, fromWallClock, shifted, toWallClock } from "../../../contract/time";
 import { deviceZone } from "../../utils/dates";
 
 /* The form holds what is typed: clock readings and text. These turn it to and from the API's fields. */
 
 const TIMES = ["starts_at", "ends_at", "rsvp_closes_at"];
+const WEEK = 7 * DAY;
 
 // Browsers do not say which currency is the user's.
 const currencyOfZone = (zone) =>
@@ -56,10 +57,24 @@ export function valuesOf(event) {
     };
 }
 
+// Clock readings are counted as if in UTC, so a week later is the same time of day whatever the clocks do.
+const movedBy = (wallClock, milliseconds) => wallClock && shifted(`${wallClock}Z`, milliseconds).slice(0, 16);
+
 /** Moves a clock reading as far as the start has moved. */
 export function following(wallClock, oldStart, newStart) {
     const moved = Date.parse(`${newStart}Z`) - Date.parse(`${oldStart}Z`);
-    return wallClock && !Number.isNaN(moved) ? shifted(`${wallClock}Z`, moved).slice(0, 16) : wallClock;
+    return Number.isNaN(moved) ? wallClock : movedBy(wallClock, moved);
+}
+
+/** The same event a week on, at the same local time. For an old one, on the next such day that is ahead. */
+export function valuesForCopy(event, now) {
+    const values = valuesOf(event);
+    const age = Date.parse(`${toWallClock(now, event.tz)}Z`) - Date.parse(`${values.starts_at}Z`);
+    const weeks = Math.max(1, Math.floor(age / WEEK) + 1);
+    return {
+        ...values,
+        ...Object.fromEntries(TIMES.map((name) => [name, movedBy(values[name], weeks * WEEK)])),
+    };
 }
 
 /** Gives `{ details, problems }`. `previous` is the event that is being edited. */
@@ -114,4 +129,6 @@ export const resolverFor = (previous) => (values) => {
 
 /** Only what differs, so that two organizers who edit different fields both keep their change. */
 export const editsTo = (previous, details) =>
-    Object.fromEntries(Object.entries(details).filter(([name, value]) => value !== previous[name]));
+    Object.fromEntries(
+        Object.entries(details).filter(([name, value]) => value !== undefined && value !== previous[name]),
+    );

@@ -13,4 +13,6 @@ export function describeStart({ starts_at, tz }) {
     return isAheadOrBehind(starts_at, tz) ? `${start} ${zoneCity(tz)} time` : start;
 }
 
+export const monthOf = ({ starts_at, tz }) => inZone(starts_at, tz).toFormat("LLLL yyyy");
+
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

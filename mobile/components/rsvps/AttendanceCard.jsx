@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { useFirstGoing } from "../../hooks/events";
+import { FACES, useFirstGoing } from "../../hooks/attendees";
 import { Avatar } from "../Avatar";
 import { TextButton } from "../Button";
 import { Card } from "../Card";
@@ -8,13 +8,11 @@ import { describeGoing, describeWaiting, dotted } from "../events/wording";
 import { ShareBar } from "../ShareBar";
 import { Text } from "../Text";
 
-const FACES = 5;
-
 /** The counts, and for those who have joined, who is coming. */
 export function AttendanceCard({ event }) {
     const navigation = useNavigation();
     const { counts, capacity } = event;
-    const faces = useFirstGoing(event, FACES).data?.items ?? [];
+    const faces = useFirstGoing(event).data?.items ?? [];
     return (
         <Card className="gap-2">
             <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -39,7 +37,7 @@ export function AttendanceCard({ event }) {
                         )}
                     </View>
                     <TextButton
-                        label="See everyone"
+                        label={event.can_manage ? "Manage attendees" : "See everyone"}
                         onPress={() => navigation.navigate("Attendees", { id: event.id })}
                     />
                 </View>

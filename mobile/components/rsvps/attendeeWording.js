@@ -1,0 +1,27 @@
+import { describeAmount } from "../../../contract/money";
+import { ordinal } from "../../../contract/words";
+import { describeAge } from "../../utils/dates";
+import { dotted } from "../events/wording";
+
+export const STATUS_LABELS = { going: "Going", waitlist: "Waitlist", maybe: "Maybe", not_going: "Not going" };
+
+export const ANSWERS = ["going", "maybe", "not_going"];
+
+/** Someone on the waitlist answered Going. */
+export const answerBehind = (status) => (status === "waitlist" ? "going" : status);
+
+export const isPaidNotGoing = ({ paid, status }) => paid && status === "not_going";
+
+/** The line under a name. Among search results it says the status too. */
+export function describeAttendee(attendee, { currency }, withStatus) {
+    const { status, position, paid, paid_cents, promoted_at, updated_at } = attendee;
+    if (!status) return attendee.is_invited ? "Invited, no reply yet" : "No answer";
+
+    const payment = paid && (paid_cents > 0 ? `Paid ${describeAmount(paid_cents, currency)}` : "Paid");
+    if (isPaidNotGoing(attendee)) return `${payment}, not going`;
+    if (status === "waitlist") return dotted(`${ordinal(position)} on the waitlist`, payment);
+    const history = promoted_at
+        ? `From the waitlist, ${describeAge(promoted_at)}`
+        : `Answered ${describeAge(updated_at)}`;
+    return withStatus ? dotted(STATUS_LABELS[status], payment) : payment || history;
+}
