@@ -22,6 +22,14 @@ export function useSubmit(form, save) {
     return [() => run(), isBusy];
 }
 
+export const DISCARDING = {
+    title: "Discard your changes?",
+    message: "What you typed has not been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    tone: "danger",
+};
+
 /** Asks before a screen with unsaved typing is left. Call the returned function once it is saved. */
 export function useDiscardGuard(form) {
     const navigation = useNavigation();
@@ -29,15 +37,7 @@ export function useDiscardGuard(form) {
     const isSaved = useRef(false);
 
     usePreventRemove(isDirty, async ({ data }) => {
-        const mayLeave =
-            isSaved.current ||
-            (await confirm({
-                title: "Discard your changes?",
-                message: "What you typed has not been saved.",
-                confirmLabel: "Discard",
-                cancelLabel: "Keep editing",
-                tone: "danger",
-            }));
+        const mayLeave = isSaved.current || (await confirm(DISCARDING));
         if (mayLeave) navigation.dispatch(data.action);
     });
 

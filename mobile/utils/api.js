@@ -2,7 +2,7 @@ import { Refusal } from "../../contract/errors";
 import { endSession, useSession } from "../context/session";
 import { serverUrl } from "./serverUrl";
 
-const PATIENCE_MILLISECONDS = 30_000;
+const PATIENCE = { call: 30_000, upload: 180_000 };
 
 export const authHeaders = (token = useSession.getState().token) =>
     token ? { authorization: `Bearer ${token}` } : {};
@@ -10,12 +10,13 @@ export const authHeaders = (token = useSession.getState().token) =>
 const unreachable = () =>
     new Refusal("unreachable", "Cannot reach the server. Check your connection and try again.");
 
-/** Gives the successful Response, or throws a Refusal. `body` is sent as JSON if it is a plain object, and else as it is. */
+/** Gives the successful Response, or throws a Refusal. `body` is sent as JSON unless it is bytes. */
 export async function callServer(method, path, body) {
     const { token } = useSession.getState();
-    const isJson = body !== undefined && Object.getPrototypeOf(body) === Object.prototype;
+    const isUpload = ArrayBuffer.isView(body);
+    const isJson = body !== undefined && !isUpload;
     const patience = new AbortController();
-    const timer = setTimeout(() => patience.abort(), PATIENCE_MILLISECONDS);
+    const timer = setTimeout(() => patience.abort(), isUpload ? PATIENCE.upload : PATIENCE.call);
     const response = await fetch(`${serverUrl()}/api${path}`, {
         method,
         headers: { ...authHeaders(token), ...(isJson && { "content-type": "application/json" }) },
