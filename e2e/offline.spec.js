@@ -15,10 +15,10 @@ async function openChat(server, phone) {
 }
 
 /** Makes the server unreachable while the page still loads, as for an installed app. Returns the undoing. */
-async function cutOffServer(page) {
+async function cutOffServer(server, page) {
     let isCut = true;
-    await page.route(/\/(api|socket\.io)\//, (route) => (isCut ? route.abort() : route.continue()));
-    await page.routeWebSocket(/socket\.io/, (socket) => (isCut ? socket.close() : socket.connectToServer()));
+    await page.route(/\/api\//, (route) => (isCut ? route.abort() : route.continue()));
+    server.app.io.engine.use((request, response, next) => next(isCut ? new Error("Cut off") : undefined));
     await page.reload();
     return () => (isCut = false);
 }
@@ -48,7 +48,7 @@ test("a start with no server shows the saved chat, and unsent messages outlive a
     phone,
 }) => {
     const { ana, group, page } = await openChat(server, phone);
-    const reconnect = await cutOffServer(page);
+    const reconnect = await cutOffServer(server, page);
     await expect(said(page, "Pitch 2")).toBeVisible();
     for (const body of ["One", "Two", "Three"]) await send(page, body);
     await page.reload();
@@ -85,6 +85,8 @@ test("someone removed while away keeps only their own refused text", async ({ se
     await expect(said(page, "Am I still in?")).toBeVisible();
     await expect(said(page, "Pitch 2")).toHaveCount(0);
     await expect.poll(() => stored(page)).not.toContain("Pitch 2");
+    await page.goto("/inbox");
+    await button(page, "Show the message").click();
     await button(page, "Discard").click();
     await expect(text(page, "Not here")).toBeVisible();
 });

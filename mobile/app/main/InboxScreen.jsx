@@ -1,5 +1,6 @@
 import { Button } from "../../components/Button";
 import { InboxRow } from "../../components/chat/InboxRow";
+import { RefusedBanner } from "../../components/chat/RefusedBanner";
 import { Header } from "../../components/Header";
 import { List } from "../../components/List";
 import { Screen } from "../../components/Screen";
@@ -22,6 +23,7 @@ export default function InboxScreen({ navigation }) {
                 list={useInbox()}
                 renderItem={(thread) => <InboxRow thread={thread} />}
                 rowHeight={82}
+                header={<RefusedBanner />}
                 empty={empty}
             />
         </Screen>
