@@ -129,6 +129,7 @@ export const up = (db) =>
             expires_at timestamptz not null
         );
         create index invites_by_target on invites (target_id, user_id);
+        create index invites_in_order on invites (target_id, id);
         create index invites_by_user on invites (user_id, status, expires_at);
         create index invites_by_email on invites (email) where email is not null;
         create index invites_by_inviter on invites (inviter_id);

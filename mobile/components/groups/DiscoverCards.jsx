@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { freePlaces, INTERESTED } from "../../../contract/rsvps";
+import { currentTime } from "../../../contract/time";
+import { ordinal } from "../../../contract/words";
+import { useAction } from "../../hooks/action";
+import { answerEvent } from "../../hooks/events";
+import { toast } from "../../utils/toast";
+import { Avatar } from "../Avatar";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { Chip } from "../Chip";
+import { DateTile } from "../events/DateTile";
+import { describeGoing, describeStart, describeWaiting, dotted } from "../events/wording";
+import { Tap } from "../Tap";
+import { Text } from "../Text";
+import { JoinGroupButton } from "./JoinGroupButton";
+import { describeSize, ROLE_NAMES } from "./wording";
+
+/** Its top opens the item. Join is beside that target and not inside it, so a screen reader finds both. */
+function DiscoverCard({ screen, id, picture, title, note, size, children }) {
+    const navigation = useNavigation();
+    return (
+        <Card className="gap-2.5">
+            <Tap
+                onPress={() => navigation.navigate(screen, { id })}
+                className="flex-row items-center gap-2.5"
+            >
+                {picture}
+                <View className="flex-1">
+                    <Text variant="heading" numberOfLines={2}>
+                        {title}
+                    </Text>
+                    {Boolean(note) && (
+                        <Text variant="small" tone="muted" numberOfLines={2}>
+                            {note}
+                        </Text>
+                    )}
+                </View>
+            </Tap>
+            <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-2">
+                <Text variant="small" tone="muted">
+                    {size}
+                </Text>
+                {children}
+            </View>
+        </Card>
+    );
+}
+
+export function OpenGroupCard({ group }) {
+    return (
+        <DiscoverCard
+            screen="Group"
+            id={group.id}
+            picture={<Avatar name={group.name} url={group.cover_url} size={56} />}
+            title={group.name}
+            note={group.description}
+            size={describeSize(group)}
+        >
+            {group.my_role ? (
+                <Chip label={ROLE_NAMES[group.my_role]} icon="checkmark" tone="going" />
+            ) : (
+                <JoinGroupButton group={group} />
+            )}
+        </DiscoverCard>
+    );
+}
+
+export function OpenEventCard({ event }) {
+    return (
+        <DiscoverCard
+            screen="Event"
+            id={event.id}
+            picture={<DateTile time={event.starts_at} zone={event.tz} />}
+            title={event.title}
+            note={dotted(describeStart(event), event.location, event.group_name)}
+            size={dotted(describeGoing(event), describeWaiting(event))}
+        >
+            {INTERESTED.includes(event.my_rsvp?.status) ? (
+                <Chip label="Joined" icon="checkmark" tone="going" />
+            ) : (
+                <JoinEventButton event={event} />
+            )}
+        </DiscoverCard>
+    );
+}
+
+function JoinEventButton({ event }) {
+    const [join, isBusy] = useAction(async () => {
+        const { position } = (await answerEvent(event.id, "going")).my_rsvp;
+        toast.success(
+            position ? `You are ${ordinal(position)} on the waitlist` : `You are going to ${event.title}`,
+        );
+    });
+    const isClosed = event.rsvp_closes_at !== null && event.rsvp_closes_at <= currentTime();
+    if (isClosed) return <Chip label="Answers closed" />;
+
+    const label = freePlaces(event.capacity, event.counts.going) > 0 ? "Join" : "Join waitlist";
+    return (
+        <Button
+            label={label}
+            aria-label={`${label} ${event.title}`}
+            icon="add"
+            size="small"
+            isBusy={isBusy}
+            onPress={join}
+        />
+    );
+}

@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { Button, TextButton } from "../Button";
+import { VisibilityChip } from "../Chip";
+import { BackButton } from "../Header";
+import { Text } from "../Text";
+import { Cover } from "./Cover";
+import { JoinGroupButton } from "./JoinGroupButton";
+import { describeSize } from "./wording";
+
+/** The cover, name and description, at the head of a list. `corner` is a button opposite Back. */
+export function GroupIntro({ group, corner, onInvite }) {
+    return (
+        <View className="gap-3 pb-1">
+            <Cover url={group.cover_url} className="-mx-4 flex-row justify-between p-4">
+                <BackButton />
+                {corner}
+            </Cover>
+            <View className="flex-row flex-wrap items-center gap-3">
+                <View className="grow basis-52 gap-1.5">
+                    <Text role="heading" aria-level={1} variant="title">
+                        {group.name}
+                    </Text>
+                    <View className="flex-row flex-wrap items-center gap-2.5">
+                        <VisibilityChip visibility={group.visibility} />
+                        <Text variant="small" tone="muted">
+                            {describeSize(group)}
+                        </Text>
+                    </View>
+                </View>
+                {group.can_manage && (
+                    <Button label="Invite" icon="person-add-outline" size="small" onPress={onInvite} />
+                )}
+                {!group.my_role && <JoinGroupButton group={group} />}
+            </View>
+            {Boolean(group.description) && <Description text={group.description} />}
+        </View>
+    );
+}
+
+function Description({ text }) {
+    const [isUnfolded, setUnfolded] = useState(false);
+    const isLong = text.length > 160 || text.split("\n").length > 3;
+    return (
+        <View className="items-start">
+            <Text selectable numberOfLines={isLong && !isUnfolded ? 3 : undefined} className="max-w-full">
+                {text}
+            </Text>
+            {isLong && (
+                <TextButton
+                    label={isUnfolded ? "Show less" : "Read more"}
+                    onPress={() => setUnfolded(!isUnfolded)}
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { confirm } from "../../context/dialog";
+import { useSession } from "../../context/session";
+import { useAction } from "../../hooks/action";
+import { deleteGroup, removeMember } from "../../hooks/groups";
+import { toast } from "../../utils/toast";
+import { Row } from "../Row";
+import { Sheet } from "../Sheet";
+
+const NAME_AN_OWNER = {
+    title: "Name a new owner first",
+    message: "Choose a member and hand the group over. Then you can leave.",
+    confirmLabel: "See members",
+    icon: "key-outline",
+};
+
+const leaving = ({ name, visibility }) => ({
+    title: `Leave ${name}?`,
+    message: `You lose your places at its private events, and events that you host pass to the owner. ${visibility === "open" ? "You can join again." : "Coming back takes an invite."}`,
+    confirmLabel: "Leave",
+    icon: "exit-outline",
+    tone: "danger",
+});
+
+const deleting = ({ name }) => ({
+    title: `Delete ${name}?`,
+    message:
+        "Its future events are cancelled, and everyone loses its chat, polls, tasks and past events. This cannot be undone.",
+    confirmLabel: "Delete",
+    icon: "trash-outline",
+    tone: "danger",
+});
+
+export function GroupSettings({ group, onClose, onShowMembers }) {
+    const navigation = useNavigation();
+    const myId = useSession((session) => session.userId);
+    const isOwner = group.my_role === "owner";
+
+    const [depart] = useAction(async (question, run, outcome) => {
+        if (!(await confirm(question))) return;
+        await run();
+        onClose();
+        navigation.popTo("Main");
+        toast.success(outcome);
+    });
+
+    async function leave() {
+        if (!isOwner)
+            return depart(leaving(group), () => removeMember(group.id, myId), `You left ${group.name}`);
+        if (!(await confirm(NAME_AN_OWNER))) return;
+        onClose();
+        onShowMembers();
+    }
+
+    function edit() {
+        onClose();
+        navigation.navigate("GroupForm", { id: group.id });
+    }
+
+    return (
+        <Sheet title="Settings" isOpen onClose={onClose}>
+            {group.can_manage && (
+                <Row
+                    icon="create-outline"
+                    label="Edit group"
+                    title="Edit group"
+                    note="Name, description, cover and who can see it"
+                    onPress={edit}
+                />
+            )}
+            {group.member_count > 1 && <Row icon="exit-outline" title="Leave group" onPress={leave} />}
+            {isOwner && (
+                <Row
+                    icon="trash-outline"
+                    title="Delete group"
+                    tone="danger"
+                    onPress={() =>
+                        depart(deleting(group), () => deleteGroup(group.id), `${group.name} was deleted`)
+                    }
+                />
+            )}
+        </Sheet>
+    );
+}

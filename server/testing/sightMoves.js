@@ -1,0 +1,166 @@
+import assert from "node:assert/strict";
+import { admit, answer, createEvent } from "./scenes.js";
+import * as model from "./sightModel.js";
+
+/*
+ * Each move is tried on the server, which must allow or refuse it as the model says, and is then made in the
+ * model. It gets `{ world, group, event, actor, flag, choice }`, all picked at random.
+ */
+
+const visibilityOf = (isOpen) => (isOpen ? "open" : "private");
+const ownerOf = (group) => [...group.roles.keys()].find((person) => group.roles.get(person) === "owner");
+
+/** Resolves to whether the request went through, having checked it against the first refusal that applies. */
+async function attempt(request, refusals) {
+    const expected = Object.keys(refusals).find((code) => refusals[code]);
+    const outcome = await request.then(
+        () => undefined,
+        (error) => error.code,
+    );
+    assert.equal(outcome, expected);
+    return !expected;
+}
+
+const asEventOrganizer = (event, actor) => ({
+    not_found: !model.seesEvent(event, actor),
+    forbidden: !model.organizesEvent(event, actor),
+});
+
+/** Emails an invite, and gives its code if the invitee's Home shows it. */
+async function inviteByMail(inviter, type, item, invitee) {
+    await inviter.post("/invites", { target_type: type, target_id: item.id, emails: [invitee.email] });
+    return (await invitee.get("/home")).invites.find(({ target_id }) => target_id === item.id)?.code;
+}
+
+export async function makeGroup(world, owner, isOpen) {
+    const { id } = await owner.post("/groups", { name: world.name, visibility: visibilityOf(isOpen) });
+    world.groups.push({ id, isOpen, roles: new Map([[owner, "owner"]]), removed: new Set() });
+}
+
+export async function makeEvent(world, host, group, isOpen) {
+    const details = { title: world.name, group_id: group?.id, visibility: visibilityOf(isOpen) };
+    const { id } = await createEvent(host, details);
+    const audience = group && !group.isOpen ? "group" : "invited";
+    const people = { guests: new Set(), answers: new Map(), removed: new Set() };
+    world.events.push({ id, title: world.name, group, host, isOpen, audience, ...people });
+}
+
+export const MOVES = {
+    async planEvent({ world, group, actor, flag }) {
+        if (!group.roles.has(actor) || group.isDeleted) return;
+        await makeEvent(world, actor, group, flag && group.isOpen);
+    },
+
+    async join({ group, actor }) {
+        const refusals = { not_found: !model.seesGroup(group, actor), removed: group.removed.has(actor) };
+        if (!(await attempt(actor.post(`/groups/${group.id}/join`), refusals))) return;
+        if (!group.roles.has(actor)) group.roles.set(actor, "member");
+    },
+
+    async inviteToGroup({ group, actor, flag }) {
+        if (group.isDeleted || group.roles.has(actor)) return;
+        if (flag) {
+            await actor.post(`/invites/${await inviteByMail(ownerOf(group), "group", group, actor)}/accept`);
+            group.removed.delete(actor);
+        } else if (
+            !(await attempt(admit(ownerOf(group), group, [actor]), { removed: group.removed.has(actor) }))
+        ) {
+            return;
+        }
+        group.roles.set(actor, "member");
+    },
+
+    async shareEvent({ event, actor }) {
+        if (event.group?.isDeleted) return;
+        const wasRemoved = event.removed.has(actor) || event.group?.removed.has(actor);
+        const refusals = { removed: wasRemoved && !model.hasJoined(event, actor) };
+        if (await attempt(admit(event.host, event, [actor]), refusals)) event.guests.add(actor);
+    },
+
+    async mailEvent({ event, actor, flag }) {
+        if (event.group?.isDeleted || model.hasJoined(event, actor)) return;
+        const code = await inviteByMail(event.host, "event", event, actor);
+        assert.equal((await actor.send("GET", `/events/${event.id}`)).statusCode, event.isOpen ? 200 : 404);
+        await actor.post(`/invites/${code}/${flag ? "accept" : "decline"}`);
+        if (!flag) return;
+        event.removed.delete(actor);
+        event.guests.add(actor);
+    },
+
+    async answer({ event, actor, choice }) {
+        const status = ["going", "maybe", "not_going"][choice];
+        const refusals = { not_found: !model.seesEvent(event, actor), removed: model.isBarred(event, actor) };
+        if (await attempt(answer(actor, event, status), refusals)) event.answers.set(actor, status);
+    },
+
+    async leave({ world, group, actor }) {
+        const allowed = await attempt(actor.delete(`/groups/${group.id}/members/${actor.id}`), {
+            not_found: !model.seesGroup(group, actor),
+            forbidden: !group.roles.has(actor),
+            last_owner: group.roles.get(actor) === "owner",
+        });
+        if (allowed) model.leaveGroup(group, world.events, actor);
+    },
+
+    async removeFromGroup({ world, group, actor }) {
+        if (group.isDeleted || !["member", "admin"].includes(group.roles.get(actor))) return;
+        await ownerOf(group).delete(`/groups/${group.id}/members/${actor.id}`);
+        model.leaveGroup(group, world.events, actor);
+        group.removed.add(actor);
+    },
+
+    async removeFromEvent({ event, actor }) {
+        if (!model.hasJoined(event, actor) || model.organizesEvent(event, actor)) return;
+        await event.host.delete(`/events/${event.id}/attendees/${actor.id}`);
+        event.guests.delete(actor);
+        event.removed.add(actor);
+    },
+
+    async liftRemoval({ group, event, actor, flag }) {
+        const [path, item, organizer] = flag
+            ? ["groups", group, ownerOf(group)]
+            : ["events", event, event.host];
+        if (item.isDeleted || item.group?.isDeleted) return;
+        await organizer.delete(`/${path}/${item.id}/removals/${actor.id}`);
+        item.removed.delete(actor);
+    },
+
+    async appoint({ group, actor, choice }) {
+        const [owner, role] = [ownerOf(group), ["owner", "admin", "member"][choice]];
+        if (group.isDeleted || !group.roles.has(actor) || actor === owner) return;
+        await owner.patch(`/groups/${group.id}/members/${actor.id}`, { role });
+        group.roles.set(actor, role);
+        if (role === "owner") group.roles.set(owner, "admin");
+    },
+
+    async changeEvent({ event, actor, flag, choice }) {
+        const editor = flag ? event.host : actor;
+        const sight = { isOpen: choice === 0, audience: event.group && choice === 1 ? "group" : "invited" };
+        const edits = { visibility: visibilityOf(sight.isOpen), audience: sight.audience };
+        const allowed = await attempt(editor.patch(`/events/${event.id}`, edits), {
+            ...asEventOrganizer(event, editor),
+            visibility_too_wide: sight.isOpen && event.group?.isOpen === false,
+        });
+        if (allowed) model.setEventSight(event, sight);
+    },
+
+    async flipGroup({ world, group, actor, flag }) {
+        const editor = flag ? ownerOf(group) : actor;
+        const allowed = await attempt(
+            editor.patch(`/groups/${group.id}`, { visibility: visibilityOf(!group.isOpen) }),
+            {
+                not_found: !model.seesGroup(group, editor),
+                forbidden: !model.organizesGroup(group, editor),
+            },
+        );
+        if (allowed) model.flipGroup(group, world.events);
+    },
+
+    async deleteGroup({ group, actor }) {
+        const allowed = await attempt(actor.delete(`/groups/${group.id}`), {
+            not_found: !model.seesGroup(group, actor),
+            forbidden: actor !== ownerOf(group),
+        });
+        if (allowed) group.isDeleted = true;
+    },
+};
