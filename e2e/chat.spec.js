@@ -1,8 +1,9 @@
 import { bodiesIn, fillChat, readThread, say } from "../server/testing/chat.js";
+import { createEvent } from "../server/testing/scenes.js";
 import { groupOfTwo, said, send } from "./support/chat.js";
 import { button, expect, field, test, text } from "./support/test.js";
 
-const inboxTab = (page, name) => page.getByRole("tab", { name, exact: true });
+const tab = (page, name) => page.getByRole("tab", { name, exact: true });
 
 test("a direct message arrives live, and its badge clears on every device once it is read", async ({
     server,
@@ -15,10 +16,10 @@ test("a direct message arrives live, and its badge clears on every device once i
     await button(anas, "Message Ben").click();
     await send(anas, "Who has the ball?");
 
-    for (const page of [bens, tablet]) await expect(inboxTab(page, "Inbox, 1 unread")).toBeVisible();
+    for (const page of [bens, tablet]) await expect(tab(page, "Inbox, 1 unread")).toBeVisible();
     await button(bens, "Ana, 1 unread. Who has the ball?").click();
     await expect(said(bens, "New messages")).toBeVisible();
-    await expect(inboxTab(tablet, "Inbox")).toBeVisible();
+    await expect(tab(tablet, "Inbox")).toBeVisible();
 
     await field(bens, "Message").fill("I do.");
     await field(bens, "Message").press("Enter");
@@ -88,4 +89,26 @@ test("an organizer deletes a member's message, and it goes from their screen too
     await button(anas, "Delete").click();
     await expect(said(bens, "Message deleted")).toBeVisible();
     expect(await bodiesIn(ben, group)).toEqual(["Be kind", ""]);
+});
+
+test("a group's Chat tab and an event's Discussion button show what is unread, and lead to it", async ({
+    server,
+    phone,
+}) => {
+    const { ana, ben, group } = await groupOfTwo(server);
+    const event = await createEvent(ana, { group_id: group.id });
+    const anas = await ana.connect();
+    await say(anas, group, "Subs are due");
+    await say(anas, event, "Bring a ball");
+
+    const page = await phone(ben, `/groups/${group.id}`);
+    await page.getByRole("tab", { name: /^Chat.*unread/ }).click();
+    await expect(said(page, "Subs are due")).toBeVisible();
+    await expect(tab(page, "Chat")).toBeVisible();
+
+    await page.goto(`/events/${event.id}`);
+    await button(page, "Discussion, 1 unread").click();
+    await expect(said(page, "Bring a ball")).toBeVisible();
+    await button(page, "Open the event").click();
+    await expect(button(page, "Discussion")).toBeVisible();
 });

@@ -107,3 +107,18 @@ test("a session that the server ends takes the saved copy with it", async ({ ser
     await expect(field(page, "Email")).toBeVisible();
     await expect.poll(() => stored(page)).not.toContain(ben.id);
 });
+
+test("creating an event is blocked offline, and what was typed is there to save afterwards", async ({
+    server,
+    phone,
+}) => {
+    const page = await phone(await server.person(), "/event-form");
+    await field(page, "Title").fill("Friday football");
+    await page.context().setOffline(true);
+    await expect(text(page, /^Offline/)).toBeVisible();
+    await expect(button(page, "Create event")).toBeDisabled();
+
+    await page.context().setOffline(false);
+    await button(page, "Create event").click();
+    await expect(page.getByRole("heading", { name: "Friday football" })).toBeVisible();
+});

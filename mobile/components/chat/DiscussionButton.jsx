@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useThread } from "../../hooks/chat";
 import { Button } from "../Button";
 
+/** For someone who has joined the event. */
 export function DiscussionButton({ event, className }) {
     const navigation = useNavigation();
-    const unread = useThread(event.has_joined ? event.thread_id : null).data?.unread;
-    if (!event.has_joined) return null;
+    const unread = useThread(event.thread_id).data?.unread;
     return (
         <Button
             label={unread ? `Discussion · ${unread}` : "Discussion"}
