@@ -27,7 +27,7 @@ async function recordAnswer(tx, invite, userId, status) {
     await update.where("target_id", "=", invite.target_id).where("user_id", "=", userId).execute();
     // An invite to an address that is not confirmed yet names no user.
     if (invite.email) await update.where("id", "=", invite.id).execute();
-    tx.announce("refresh", [userId]);
+    tx.announce("refresh", isPersonal(invite) ? [userId, invite.inviter_id] : [userId]);
 }
 
 export async function acceptInvite(tx, code, userId) {

@@ -13,7 +13,7 @@ export const selectInviteViews = (db, now) =>
         .leftJoin("groups", "groups.id", "invites.target_id")
         .leftJoin("users as inviter", "inviter.id", "invites.inviter_id")
         .select(["invites.id", "code", "target_type", "target_id", "invites.email", "user_id", "expires_at"])
-        .select(["events.starts_at", "events.tz", "inviter.display_name as inviter_name"])
+        .select(["events.starts_at", "events.tz", "inviter_id", "inviter.display_name as inviter_name"])
         .select([sql`coalesce(events.title, groups.name)`.as("title"), currentStatus(now).as("status")]);
 
 export const isPersonal = (invite) => invite.email !== null || invite.user_id !== null;

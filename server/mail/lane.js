@@ -3,11 +3,8 @@ import { toMessage } from "./message.js";
 import { isRejection, openTransport } from "./transport.js";
 
 /** Sends the queued mail of one kind, a small batch at a time, so that requests get their turn in between. */
-export function startLane({ store, settings, log }, kind, writeLetter) {
+export function openLane({ store, settings, log }, kind, writeLetter) {
     const transport = openTransport(settings);
-    let sending;
-    let isWanted = false;
-    let isStopped = false;
 
     /** Resolves to whether the mail is finished with: sent, stale, or refused for good. */
     async function attempt(mail) {
@@ -24,35 +21,17 @@ export function startLane({ store, settings, log }, kind, writeLetter) {
         }
     }
 
-    async function sendWhatIsDue() {
-        while (!isStopped && (await hasDueMail(store.read(), kind))) {
+    async function sendWhatIsDue(signal) {
+        while (!signal.aborted && (await hasDueMail(store.read(), kind))) {
             const mails = await store.write((tx) => claimMails(tx, kind));
             const outcomes = await Promise.all(mails.map(attempt));
             const finished = mails.filter((_, index) => outcomes[index]);
             const failed = mails.filter((_, index) => !outcomes[index]);
             await store.write((tx) => settleMails(tx, { finished, failed }));
-            // The mail server looks down, so the rest of the queue waits for the next poll.
+            // The mail server looks down, so the rest of the queue waits for the next run.
             if (failed.length > 0 && finished.length === 0) return;
         }
     }
 
-    async function run() {
-        while (isWanted) {
-            isWanted = false;
-            await sendWhatIsDue().catch((err) => log.error({ err }, "The mail queue could not be read"));
-        }
-        sending = undefined;
-    }
-
-    return {
-        wake() {
-            isWanted = true;
-            sending ??= run();
-        },
-        async stop() {
-            isStopped = true;
-            transport.close();
-            await sending;
-        },
-    };
+    return { sendWhatIsDue, close: transport.close };
 }

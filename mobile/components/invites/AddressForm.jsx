@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { readAddressList } from "../../../contract/addressList";
+import { inviteInput } from "../../../contract/invites";
+import { counted } from "../../../contract/words";
+import { useAction } from "../../hooks/action";
+import { inviteAddresses } from "../../hooks/invites";
+import { useSendsMail } from "../../hooks/mail";
+import { haptics } from "../../utils/haptics";
+import { toast } from "../../utils/toast";
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+import { Field } from "../Field";
+import { describeInvited } from "./wording";
+
+const NO_MAIL =
+    "This server sends no mail. Only people who have confirmed their address will see the invite, in the app. Share a link with the others.";
+
+const cannotRead = (entries) => `Could not read ${entries.map((entry) => `“${entry}”`).join(", ")}.`;
+
+/** Invites the addresses that can be read. The other entries stay in the field, to be corrected. */
+export function AddressForm({ target, draft, onChange, onSent }) {
+    const sendsMail = useSendsMail();
+    const [error, setError] = useState();
+    const { addresses, unreadable } = readAddressList(draft);
+
+    function refuse(message) {
+        haptics.failure();
+        setError(message);
+    }
+
+    function finish(outcome) {
+        toast.success(describeInvited(outcome));
+        onChange(unreadable.join("\n"));
+        if (unreadable.length === 0) onSent();
+        else setError(cannotRead(unreadable));
+    }
+
+    const [send, isSending] = useAction(async () => {
+        if (addresses.length === 0 && unreadable.length > 0) return refuse(cannotRead(unreadable));
+        const { error: fault } = inviteInput.shape.emails.safeParse(addresses);
+        if (fault) return refuse(fault.issues[0].message);
+        await inviteAddresses(target, addresses).then(finish, ({ message }) => refuse(message));
+    });
+
+    function type(text) {
+        setError(undefined);
+        onChange(text);
+    }
+
+    return (
+        <>
+            {!sendsMail && <Banner message={NO_MAIL} />}
+            <Field
+                label="Email addresses"
+                placeholder="ann@example.org, bo@example.org"
+                hint="Type them, or paste a list from a mail program or a spreadsheet. Each invite works once, for its address."
+                value={draft}
+                onChangeText={type}
+                readOnly={isSending}
+                error={error}
+                multiline
+                style={{ height: 140 }}
+                inputMode="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+            />
+            <Button
+                size="large"
+                label={addresses.length > 0 ? `Send ${counted(addresses.length, "invite")}` : "Send invites"}
+                isBusy={isSending}
+                onPress={send}
+            />
+        </>
+    );
+}

@@ -1,0 +1,8 @@
+/** Desktop browsers, and any page on plain HTTP, have no share sheet. */
+export const canShare = "share" in navigator;
+
+export const shareInvite = (text, url) =>
+    navigator.share({ text, url }).catch((error) => {
+        // Closing the sheet is not a failure.
+        if (error.name !== "AbortError") throw error;
+    });
