@@ -20,8 +20,12 @@ export function storeSecret(dataDir, secret) {
 /** Makes what is missing of the data folder, and gives the settings with their secret. */
 export function prepareDataDir(settings) {
     const { dataDir } = settings;
-    makeDataDir(dataDir);
-    const secret =
-        settings.secret || storedSecret(dataDir) || storeSecret(dataDir, randomBytes(32).toString("hex"));
-    return { ...settings, secret };
+    try {
+        makeDataDir(dataDir);
+        const secret =
+            settings.secret || storedSecret(dataDir) || storeSecret(dataDir, randomBytes(32).toString("hex"));
+        return { ...settings, secret };
+    } catch (cause) {
+        throw new Error(`DATA_DIR cannot be used (${cause.message}).`, { cause });
+    }
 }

@@ -16,7 +16,12 @@ export async function openStore({ databaseUrl, sqliteFile }, log, background = c
         await migrate(database);
     } catch (error) {
         await database.close();
-        throw error;
+        // An error with no code is our own, and says enough.
+        if (!error.code) throw error;
+        const place = databaseUrl ? "DATABASE_URL" : sqliteFile;
+        throw new Error(`The database at ${place} cannot be opened (${error.message || error.code}).`, {
+            cause: error,
+        });
     }
 
     const committed = new EventEmitter();

@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import helmet from "@fastify/helmet";
 import staticFiles from "@fastify/static";
 import { Refusal } from "../../contract/errors.js";
@@ -20,6 +21,19 @@ export async function webApp(app) {
         },
     });
 
+    // A checkout can run the API alone.
+    const isBuilt = existsSync(app.settings.webDir);
+    if (isBuilt) await serveFiles(app);
+
+    app.setNotFoundHandler((request, reply) => {
+        const isScreen = ["GET", "HEAD"].includes(request.method) && !/^\/api\/|^[^?]*\./.test(request.url);
+        if (!isScreen) throw new Refusal("not_found");
+        if (!isBuilt) throw new Refusal("unavailable", "The web app is not built. Run npm start.");
+        return reply.sendFile("index.html");
+    });
+}
+
+async function serveFiles(app) {
     await app.register(staticFiles, {
         root: app.settings.webDir,
         preCompressed: true,
@@ -29,11 +43,5 @@ export async function webApp(app) {
                 "cache-control",
                 HASHED_FILE.test(path) ? "max-age=31536000, immutable" : "no-cache",
             ),
-    });
-
-    app.setNotFoundHandler((request, reply) => {
-        const isScreen = ["GET", "HEAD"].includes(request.method) && !/^\/api\/|^[^?]*\./.test(request.url);
-        if (!isScreen) throw new Refusal("not_found");
-        return reply.sendFile("index.html");
     });
 }
