@@ -71,6 +71,8 @@ export const userReply = z.object({
 
 export const sessionReply = z.object({ token: z.string(), user: userReply });
 
+export const codeSessionReply = sessionReply.extend({ password_dropped: z.boolean() });
+
 const named = z.array(z.object({ id: z.string(), name: z.string() }));
 
 /** What deleting the account would take with it, and what stands in its way. */

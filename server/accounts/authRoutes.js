@@ -1,7 +1,7 @@
 import { normalizeIP } from "@fastify/rate-limit";
 import {
     codeInput,
-    codeRequestInput,
+    codeRequestInput, codeSessionReply,
     sessionReply,
     signInInput,
     signUpInput,
@@ -41,15 +41,15 @@ export default async function authRoutes(app) {
         return {};
     });
 
-    app.post("/auth/code/verify", withoutToken(codeInput, sessionReply), async (request) => {
+    app.post("/auth/code/verify", withoutToken(codeInput, codeSessionReply), async (request) => {
         const { body, userId, headers } = request;
         const password_hash = body.password && (await hashPassword(body.password));
         const session = await write(async (tx) => {
             if (!(await redeemCode(tx, secret, body))) return undefined;
-            const user = await claimAddress(tx, { ...body, password_hash }, request);
-            if (user.id !== userId) return signedIn(tx, user);
+            const { user, password_dropped } = await claimAddress(tx, { ...body, password_hash }, request);
             // Someone who is signed in keeps their session, and with it their device's token.
-            return { token: headers.authorization.split(" ")[1], user: presentUser(user) };
+            const token = user.id === userId ? headers.authorization.split(" ")[1] : await openSession(tx, user.id);
+return { token, user: presentUser(user), password_dropped };
         });
         if (!session) throw new Refusal("wrong_credentials", WRONG_CODE, { code: WRONG_CODE });
         return session;

@@ -73,5 +73,6 @@ export async function claimAddress(tx, { email, display_name, phone, password_ha
     }
     await confirmAddress(tx, user);
     tx.announce("refresh", [user.id]);
-    return findUser(tx, user.id);
+    const claimed = await findUser(tx, user.id);
+    return { user: claimed, password_dropped: Boolean(user.password_hash && !claimed.password_hash) };
 }

@@ -117,7 +117,7 @@ test("whoever signed up with another's address is locked out when its owner arri
     for (const caller of [server.stranger, await server.person()]) {
         const squatter = await signUp();
         const owner = await verify({ email: squatter.email, code: await codeFor(squatter.email) }, caller);
-        assert.equal((await owner.get("/me")).has_password, false);
+        assert.deepEqual([owner.password_dropped, (await owner.get("/me")).has_password], [true, false]);
         await assert.rejects(squatter.get("/me"), { code: "unauthorized" });
         await assert.rejects(signIn(squatter.email), WRONG);
     }

@@ -6,7 +6,7 @@ export const PASSWORD = "correct horse";
 export function accountSteps(server) {
     const { stranger, clientWith } = server;
     const mailbox = openMailbox(server.dataDir);
-    const asPerson = ({ token, user }) => ({ ...user, ...clientWith(token) });
+    const asPerson = ({ token, user, ...news }) => ({ ...user, ...news, ...clientWith(token) });
     let made = 0;
     const newAddress = () => `account${++made}@example.org`;
 

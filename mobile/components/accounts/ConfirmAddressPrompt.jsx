@@ -1,4 +1,36 @@
-/** No props. On the Event screen after answering. */
+import { useState } from "react";
+import { requestCode, useMe, useSendsMail } from "../../hooks/account";
+import { useAction } from "../../hooks/action";
+import { toast } from "../../utils/toast";
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+import { Sheet } from "../Sheet";
+import { CodeForm } from "./CodeForm";
+
+/** Asks someone whose address is unconfirmed to confirm it. For anyone else it shows nothing. */
 export function ConfirmAddressPrompt() {
-    return null;
+    const me = useMe().data;
+    return me && !me.email_confirmed ? <Prompt email={me.email} /> : null;
+}
+
+function Prompt({ email }) {
+    const sendsMail = useSendsMail();
+    const [isOpen, setOpen] = useState(false);
+    const [begin, isBusy] = useAction(async () => {
+        await requestCode(email);
+        setOpen(true);
+    });
+    const message = sendsMail
+        ? `Confirm ${email}, so that reminders and invites can reach you by mail.`
+        : `Confirm ${email} to get the invites sent to it. This server sends no mail, so reminders come only in the app.`;
+    return (
+        <>
+            <Banner tone="accent" icon="mail-outline" message={message}>
+                <Button label="Confirm my address" kind="outline" size="small" isBusy={isBusy} onPress={begin} />
+            </Banner>
+            <Sheet title="Confirm your address" isOpen={isOpen} onClose={() => setOpen(false)}>
+                <CodeForm details={{ email }} submitLabel="Confirm" onVerified={() => toast.success("Your address is confirmed.")} />
+            </Sheet>
+        </>
+    );
 }
