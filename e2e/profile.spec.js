@@ -3,7 +3,9 @@ import { accountSteps, PASSWORD } from "../server/testing/accounts.js";
 import { createEvent, createGroup } from "../server/testing/scenes.js";
 import { button, expect, field, signUp, test, text } from "./support/test.js";
 
-const PHOTO = await sharp({ create: { width: 1200, height: 900, channels: 3, background: "teal" } }).jpeg().toBuffer();
+const PHOTO = await sharp({ create: { width: 1200, height: 900, channels: 3, background: "teal" } })
+    .jpeg()
+    .toBuffer();
 
 async function choosePhoto(page, label, buffer, mimeType = "image/jpeg") {
     const chooser = page.waitForEvent("filechooser");
@@ -11,7 +13,11 @@ async function choosePhoto(page, label, buffer, mimeType = "image/jpeg") {
     await (await chooser).setFiles({ name: "chosen", mimeType, buffer });
 }
 
-const shownWidth = (page) => page.locator("img").last().evaluate((image) => image.naturalWidth);
+const shownWidth = (page) =>
+    page
+        .locator("img")
+        .last()
+        .evaluate((image) => image.naturalWidth);
 
 test("a phone and a photo given at sign-up are in the profile", async ({ phone }) => {
     const page = await phone(null, "/profile");
@@ -28,7 +34,10 @@ test("a phone and a photo given at sign-up are in the profile", async ({ phone }
     await expect(button(page, "Choose photo")).toBeVisible();
 });
 
-test("a file that is not a picture is refused in words, whatever it claims to be", async ({ server, phone }) => {
+test("a file that is not a picture is refused in words, whatever it claims to be", async ({
+    server,
+    phone,
+}) => {
     for (const mimeType of ["text/plain", "image/jpeg"]) {
         const page = await phone(await server.person(), "/profile");
         await choosePhoto(page, "Choose photo", Buffer.from("Dear committee"), mimeType);

@@ -29,7 +29,8 @@ export async function verifyCode(details) {
 
 export const saveProfile = async (changes) => remember("/me", await api.patch("/me", changes, userReply));
 
-export const savePassword = async (passwords) => remember("/me", await api.put("/me/password", passwords, userReply));
+export const savePassword = async (passwords) =>
+    remember("/me", await api.put("/me/password", passwords, userReply));
 
 export async function saveAvatar(picture) {
     await savePicture("/me/avatar", picture);

@@ -1,7 +1,8 @@
 import { normalizeIP } from "@fastify/rate-limit";
 import {
     codeInput,
-    codeRequestInput, codeSessionReply,
+    codeRequestInput,
+    codeSessionReply,
     sessionReply,
     signInInput,
     signUpInput,
@@ -48,8 +49,9 @@ export default async function authRoutes(app) {
             if (!(await redeemCode(tx, secret, body))) return undefined;
             const { user, password_dropped } = await claimAddress(tx, { ...body, password_hash }, request);
             // Someone who is signed in keeps their session, and with it their device's token.
-            const token = user.id === userId ? headers.authorization.split(" ")[1] : await openSession(tx, user.id);
-return { token, user: presentUser(user), password_dropped };
+            const token =
+                user.id === userId ? headers.authorization.split(" ")[1] : await openSession(tx, user.id);
+            return { token, user: presentUser(user), password_dropped };
         });
         if (!session) throw new Refusal("wrong_credentials", WRONG_CODE, { code: WRONG_CODE });
         return session;

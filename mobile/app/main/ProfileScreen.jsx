@@ -27,7 +27,10 @@ export default function ProfileScreen({ navigation, route: { params } }) {
 
     const passwordTitle = me?.has_password ? "Change password" : "Set a password";
     return (
-        <Screen scrolls header={<Header hasBack={false} eyebrow={me?.display_name} title="Your" accent="profile" />}>
+        <Screen
+            scrolls
+            header={<Header hasBack={false} eyebrow={me?.display_name} title="Your" accent="profile" />}
+        >
             {me ? (
                 <>
                     <ProfileForm me={me} />
@@ -46,7 +49,12 @@ export default function ProfileScreen({ navigation, route: { params } }) {
                 <Card className="gap-2">
                     {me && <Row icon="key-outline" title={passwordTitle} onPress={() => open("password")} />}
                     <Row icon="log-out-outline" title="Sign out" onPress={signOut} />
-                    <Row icon="trash-outline" tone="danger" title="Delete account" onPress={() => open("delete")} />
+                    <Row
+                        icon="trash-outline"
+                        tone="danger"
+                        title="Delete account"
+                        onPress={() => open("delete")}
+                    />
                 </Card>
             </View>
             <Sheet title="Delete account" isOpen={params?.sheet === "delete"} onClose={close}>

@@ -74,7 +74,12 @@ export function AccountForm({ submitLabel }) {
             {isNew && hasExtras && (
                 <>
                     <PhoneField hint="Nobody sees it unless you choose to share it." {...field} />
-                    <PictureField kind="avatar" label="Photo (optional)" value={avatar} onChange={setAvatar} />
+                    <PictureField
+                        kind="avatar"
+                        label="Photo (optional)"
+                        value={avatar}
+                        onChange={setAvatar}
+                    />
                 </>
             )}
             <FormError control={form.control} />
@@ -82,7 +87,9 @@ export function AccountForm({ submitLabel }) {
             <View>
                 <TextButton label="Email me a code instead" onPress={() => askForCode(false)} />
                 {!isNew && <TextButton label="I forgot my password" onPress={() => askForCode(true)} />}
-                {isNew && !hasExtras && <TextButton label="Add a phone or photo" onPress={() => setHasExtras(true)} />}
+                {isNew && !hasExtras && (
+                    <TextButton label="Add a phone or photo" onPress={() => setHasExtras(true)} />
+                )}
             </View>
         </>
     );

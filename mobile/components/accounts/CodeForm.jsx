@@ -20,7 +20,12 @@ export function CodeForm({ details, setsPassword, submitLabel, onVerified, child
     // Only a right code may tell that the address has no account yet.
     const [needsName, setNeedsName] = useState(false);
     const form = useForm({
-        defaultValues: { display_name: undefined, ...details, code: "", password: setsPassword ? "" : undefined },
+        defaultValues: {
+            display_name: undefined,
+            ...details,
+            code: "",
+            password: setsPassword ? "" : undefined,
+        },
         resolver: zodResolver(codeInput),
     });
     const [submit, isBusy] = useSubmit(form, (values) =>
@@ -46,7 +51,14 @@ export function CodeForm({ details, setsPassword, submitLabel, onVerified, child
                     message={`This server sends no mail. Whoever runs it can find the code for ${email} in its mail folder.`}
                 />
             )}
-            <FormField name="code" label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus {...field} />
+            <FormField
+                name="code"
+                label="Code"
+                inputMode="numeric"
+                autoComplete="one-time-code"
+                autoFocus
+                {...field}
+            />
             {needsName && <NameField autoFocus {...field} />}
             {setsPassword && <PasswordField isNew label="New password" {...field} />}
             <FormError control={form.control} />

@@ -26,10 +26,20 @@ function Prompt({ email }) {
     return (
         <>
             <Banner tone="accent" icon="mail-outline" message={message}>
-                <Button label="Confirm my address" kind="outline" size="small" isBusy={isBusy} onPress={begin} />
+                <Button
+                    label="Confirm my address"
+                    kind="outline"
+                    size="small"
+                    isBusy={isBusy}
+                    onPress={begin}
+                />
             </Banner>
             <Sheet title="Confirm your address" isOpen={isOpen} onClose={() => setOpen(false)}>
-                <CodeForm details={{ email }} submitLabel="Confirm" onVerified={() => toast.success("Your address is confirmed.")} />
+                <CodeForm
+                    details={{ email }}
+                    submitLabel="Confirm"
+                    onVerified={() => toast.success("Your address is confirmed.")}
+                />
             </Sheet>
         </>
     );

@@ -37,22 +37,57 @@ export function DeleteAccount({ onHandOver }) {
                 <View className="gap-2">
                     <Banner message="Each group that you own with others in it needs a new owner first." />
                     {groups_to_hand_over.map(({ id, name }) => (
-                        <Row key={id} icon="swap-horizontal" title={`Hand over ${name}`} note="Choose a member and make them the owner" onPress={() => onHandOver(id)}>
+                        <Row
+                            key={id}
+                            icon="swap-horizontal"
+                            title={`Hand over ${name}`}
+                            note="Choose a member and make them the owner"
+                            onPress={() => onHandOver(id)}
+                        >
                             <Icon name="chevron-forward" tone="muted" />
                         </Row>
                     ))}
                 </View>
             )}
-            <Row icon="person-remove-outline" title="Your profile, answers and votes go" note="Places that you hold go to the next in line." />
-            <Row icon="chatbubbles-outline" title="Your messages stay" note="They will show as from “Former member”." />
-            <Row icon="people-outline" title="You leave your groups" note="Events that you host in one pass to its owner." />
+            <Row
+                icon="person-remove-outline"
+                title="Your profile, answers and votes go"
+                note="Places that you hold go to the next in line."
+            />
+            <Row
+                icon="chatbubbles-outline"
+                title="Your messages stay"
+                note="They will show as from “Former member”."
+            />
+            <Row
+                icon="people-outline"
+                title="You leave your groups"
+                note="Events that you host in one pass to its owner."
+            />
             {groups_to_delete.length > 0 && (
-                <Row icon="trash-outline" tone="danger" title="Groups with only you in them are deleted" note={namesOf(groups_to_delete)} />
+                <Row
+                    icon="trash-outline"
+                    tone="danger"
+                    title="Groups with only you in them are deleted"
+                    note={namesOf(groups_to_delete)}
+                />
             )}
             {events_to_cancel.length > 0 && (
-                <Row icon="calendar-outline" tone="danger" title="Your coming events are cancelled" note={namesOf(events_to_cancel)} />
+                <Row
+                    icon="calendar-outline"
+                    tone="danger"
+                    title="Your coming events are cancelled"
+                    note={namesOf(events_to_cancel)}
+                />
             )}
-            <Button size="large" kind="danger" label="Delete my account" disabled={isBlocked} isBusy={isBusy} onPress={remove} />
+            <Button
+                size="large"
+                kind="danger"
+                label="Delete my account"
+                disabled={isBlocked}
+                isBusy={isBusy}
+                onPress={remove}
+            />
         </>
     );
 }

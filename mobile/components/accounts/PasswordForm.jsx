@@ -15,7 +15,10 @@ import { PasswordField } from "./fields";
 /** Sets or changes the password. An emailed code can stand in for a forgotten one. */
 export function PasswordForm({ me, onDone }) {
     const [isForgotten, setForgotten] = useState(false);
-    const form = useForm({ defaultValues: { current_password: "", password: "" }, resolver: zodResolver(passwordInput) });
+    const form = useForm({
+        defaultValues: { current_password: "", password: "" },
+        resolver: zodResolver(passwordInput),
+    });
 
     function finish() {
         onDone();
@@ -28,7 +31,14 @@ export function PasswordForm({ me, onDone }) {
     });
 
     if (isForgotten) {
-        return <CodeForm details={{ email: me.email }} setsPassword submitLabel="Save password" onVerified={finish} />;
+        return (
+            <CodeForm
+                details={{ email: me.email }}
+                setsPassword
+                submitLabel="Save password"
+                onVerified={finish}
+            />
+        );
     }
     const field = { control: form.control, onSubmitEditing: submit };
     return (

@@ -13,10 +13,12 @@ export function uploadFirstAvatar(picture) {
 export async function offerNewPassword() {
     const isWanted = await confirm({
         title: "Set a new password?",
-        message: "The old one was set before this address was confirmed, so it no longer works. A code always does.",
+        message:
+            "The old one was set before this address was confirmed, so it no longer works. A code always does.",
         confirmLabel: "Set password",
         cancelLabel: "Not now",
         icon: "key-outline",
     });
-    if (isWanted) navigator.navigate("Main", { screen: "Profile", params: { sheet: "password" } }, { pop: true });
+    if (isWanted)
+        navigator.navigate("Main", { screen: "Profile", params: { sheet: "password" } }, { pop: true });
 }

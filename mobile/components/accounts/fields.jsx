@@ -8,7 +8,15 @@ export const NameField = (props) => (
 );
 
 export const EmailField = (props) => (
-    <FormField name="email" label="Email" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} {...props} />
+    <FormField
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...props}
+    />
 );
 
 export const PhoneField = (props) => (
