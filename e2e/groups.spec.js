@@ -1,3 +1,5 @@
+import sharp from "sharp";
+import { NOT_A_PICTURE } from "../contract/images.js";
 import { answer, createEvent, createGroup } from "../server/testing/scenes.js";
 import { button, expect, field, signUp, test, text } from "./support/test.js";
 
@@ -169,4 +171,27 @@ test("an owner hands over and leaves, and the new owner deletes the group", asyn
     for (const name of [group.name, "Settings", "Delete group", "Delete"]) await button(bens, name).click();
     await expect(button(bens, "Browse")).toBeVisible();
     expect((await ben.get("/home")).groups).toEqual([]);
+});
+
+test("a refused cover is explained, and trying again makes no second group", async ({ server, phone }) => {
+    const owner = await server.person();
+    const page = await phone(owner, "/group-form");
+    async function saveWith(buffer, pickLabel, saveLabel) {
+        const chooser = page.waitForEvent("filechooser");
+        await button(page, pickLabel).click();
+        await (await chooser).setFiles({ name: "cover.png", mimeType: "image/png", buffer });
+        await expect(page.locator("[aria-busy=true]")).toHaveCount(0);
+        await button(page, saveLabel).click();
+    }
+
+    await field(page, "Name").fill("Choir");
+    await saveWith(Buffer.from("not a picture"), "Choose cover", "Create group");
+    await expect(page.getByRole("alert")).toHaveText(new RegExp(NOT_A_PICTURE));
+    const picture = sharp({ create: { width: 800, height: 400, channels: 3, background: "teal" } });
+    await saveWith(await picture.png().toBuffer(), "Change cover", "Save changes");
+
+    await expect(heading(page, "Choir")).toBeVisible();
+    expect((await owner.get("/home")).groups).toMatchObject([
+        { cover_url: expect.stringContaining("/images/") },
+    ]);
 });

@@ -3,6 +3,7 @@ import { groupReply, memberReply } from "../../contract/groups";
 import { eventReachReply, groupReachReply } from "../../contract/visibility";
 import { api, withQuery } from "../utils/api";
 import { cache, refresh, remember } from "../utils/cache";
+import { savePicture } from "../utils/pictures";
 import { eventsReply } from "./events";
 import { usePagedList, useResource } from "./resource";
 
@@ -40,7 +41,16 @@ function keep(group) {
 
 export const createGroup = async (details) => keep(await api.post("/groups", details, groupReply));
 
-export const editGroup = async (id, edits) => keep(await api.patch(pathOf(id), edits, groupReply));
+/** Sends only what differs, so that a new name cannot reopen a group that someone has just made private. */
+export async function editGroup(previous, details) {
+    const edits = Object.entries(details).filter(([name, value]) => value !== previous[name]);
+    return keep(await api.patch(pathOf(previous.id), Object.fromEntries(edits), groupReply));
+}
+
+export async function saveCover(id, picture) {
+    await savePicture(`${pathOf(id)}/cover`, picture);
+    refresh("/home", "/discover/", pathOf(id));
+}
 
 export const joinGroup = async (id) => keep(await api.post(`${pathOf(id)}/join`, undefined, groupReply));
 

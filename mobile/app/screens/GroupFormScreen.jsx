@@ -1,19 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
+import * as z from "zod";
 import { groupInput } from "../../../contract/groups";
 import { describeGroupChange, describeGroupSight } from "../../../contract/visibility";
 import { Button } from "../../components/Button";
 import { FormError, FormField } from "../../components/Form";
 import { VisibilityChoice } from "../../components/groups/VisibilityChoice";
 import { Header } from "../../components/Header";
+import { PictureField } from "../../components/images/PictureField";
 import { Footer, Screen } from "../../components/Screen";
 import { Pending } from "../../components/States";
 import { useIsOnline } from "../../context/connection";
 import { useDiscardGuard, useSubmit } from "../../hooks/form";
-import { createGroup, editGroup, useGroupDetails, useGroupReach } from "../../hooks/groups";
+import { createGroup, editGroup, saveCover, useGroupDetails, useGroupReach } from "../../hooks/groups";
 
-const BLANK = { name: "", description: "", visibility: "private" };
+const BLANK = { name: "", description: "", visibility: "private", image: undefined };
+
+const formInput = groupInput.extend({ image: z.any().optional() });
 
 /** Edits the group `id`, or creates one. */
 export default function GroupFormScreen({ navigation, route: { params = {} } }) {
@@ -30,25 +34,24 @@ export default function GroupFormScreen({ navigation, route: { params = {} } }) 
 }
 
 function GroupForm({ group, reach, navigation }) {
-    const [opened] = useState(() => (group ? groupInput.parse(group) : BLANK));
+    // It follows each save, so that trying again after a refused cover does not make a second group.
+    const [saved, setSaved] = useState(group);
     const isOnline = useIsOnline();
-    const form = useForm({ defaultValues: opened, resolver: zodResolver(groupInput) });
+    const form = useForm({
+        defaultValues: { ...BLANK, ...(group && groupInput.parse(group)) },
+        resolver: zodResolver(formInput),
+    });
     const { control } = form;
-    const { value: visibility, onChange: setVisibility } = useController({
-        control,
-        name: "visibility",
-    }).field;
+    const { field: visibility } = useController({ control, name: "visibility" });
+    const { field: cover, fieldState: coverState } = useController({ control, name: "image" });
     const markSaved = useDiscardGuard(form);
-    const groupId = group?.id;
 
-    const [submit, isBusy] = useSubmit(form, async (values) => {
-        // Only what differs, so that a new name cannot reopen a group that someone has just made private.
-        const edits = Object.fromEntries(
-            Object.entries(values).filter(([name, value]) => value !== opened[name]),
-        );
-        const { id } = await (groupId ? editGroup(groupId, edits) : createGroup(values));
+    const [submit, isBusy] = useSubmit(form, async ({ image, ...details }) => {
+        const stored = await (saved ? editGroup(saved, details) : createGroup(details));
+        setSaved({ id: stored.id, ...details });
+        await saveCover(stored.id, image);
         markSaved();
-        navigation.popTo("Group", { id });
+        navigation.popTo("Group", { id: stored.id });
     });
 
     const footer = (
@@ -56,7 +59,7 @@ function GroupForm({ group, reach, navigation }) {
             <FormError control={control} />
             <Button
                 size="large"
-                label={group ? "Save changes" : "Create group"}
+                label={saved ? "Save changes" : "Create group"}
                 disabled={!isOnline}
                 isBusy={isBusy}
                 onPress={submit}
@@ -73,10 +76,14 @@ function GroupForm({ group, reach, navigation }) {
         >
             <FormField control={control} name="name" label="Name" onSubmitEditing={submit} />
             <VisibilityChoice
-                value={visibility}
-                onChange={setVisibility}
-                sentence={describeGroupSight(visibility)}
-                change={group && visibility !== opened.visibility && describeGroupChange(visibility, reach)}
+                value={visibility.value}
+                onChange={visibility.onChange}
+                sentence={describeGroupSight(visibility.value)}
+                change={
+                    group &&
+                    visibility.value !== saved.visibility &&
+                    describeGroupChange(visibility.value, reach)
+                }
             />
             <FormField
                 control={control}
@@ -84,6 +91,14 @@ function GroupForm({ group, reach, navigation }) {
                 label="Description"
                 placeholder="Who is it for, and what do you do?"
                 multiline
+            />
+            <PictureField
+                kind="cover"
+                label="Cover"
+                url={group?.cover_url}
+                value={cover.value}
+                onChange={cover.onChange}
+                error={coverState.error?.message}
             />
         </Screen>
     );
