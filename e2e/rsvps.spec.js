@@ -84,7 +84,7 @@ test("two organizers at the door see each other's marks, and money from a drop-o
     await expect(total(two, "Paid: £7.50")).toBeVisible();
 
     await answer(ben, event, "not_going");
-    await button(two, /1 person has paid but/).click();
+    await button(two, /1 person paid, not going/).click();
     await expect(text(two, "Paid £2.50, not going")).toBeVisible();
 });
 

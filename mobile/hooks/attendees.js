@@ -10,7 +10,7 @@ const removedReply = pageOf(person);
 
 const pathOf = (event, rest = "") => `/events/${event.id}${rest}`;
 const rowPath = (event, userId) => pathOf(event, `/attendees/${userId}`);
-const catchUp = (event) => void refresh(pathOf(event));
+const readAgain = (event) => void refresh(pathOf(event));
 
 /** The first few who are going. For organizers it has the totals too. */
 export const useFirstGoing = (event) =>
@@ -45,17 +45,17 @@ export async function editAttendee(event, userId, edits) {
         list && { ...list, items: list.items.map((item) => (item.user_id === userId ? row : item)) };
     const lists = [...cache.keys()].filter((key) => key.startsWith(pathOf(event, "/attendees")));
     await Promise.all(lists.map((key) => remember(key, withRow)));
-    catchUp(event);
+    readAgain(event);
     return row;
 }
 
 export const moveToFront = (event, userId) =>
-    api.post(`${rowPath(event, userId)}/front`).finally(() => catchUp(event));
+    api.post(`${rowPath(event, userId)}/front`).finally(() => readAgain(event));
 
 export const removeAttendee = (event, userId) =>
-    api.delete(rowPath(event, userId)).finally(() => catchUp(event));
+    api.delete(rowPath(event, userId)).finally(() => readAgain(event));
 
 export const letBackIn = (event, userId) =>
-    api.delete(pathOf(event, `/removals/${userId}`)).finally(() => catchUp(event));
+    api.delete(pathOf(event, `/removals/${userId}`)).finally(() => readAgain(event));
 
-export const nudge = (event) => api.post(pathOf(event, "/nudge")).finally(() => catchUp(event));
+export const nudge = (event) => api.post(pathOf(event, "/nudge")).finally(() => readAgain(event));

@@ -38,7 +38,7 @@ const changedEvents = new Set();
 let isCatchingUp = false;
 
 /** Reads at once. In a rush it then rests between reads, and always ends on the last state. */
-async function catchUp({ event_id }) {
+async function followChange({ event_id }) {
     changedEvents.add(pathOf(event_id));
     if (isCatchingUp) return;
     isCatchingUp = true;
@@ -53,6 +53,6 @@ async function catchUp({ event_id }) {
 
 /** Someone else's answer can move my place in the queue, so the event is read again and not just patched. */
 export function useLiveEvents() {
-    useSocketEvent("rsvp:changed", catchUp);
-    useSocketEvent("event:changed", catchUp);
+    useSocketEvent("rsvp:changed", followChange);
+    useSocketEvent("event:changed", followChange);
 }

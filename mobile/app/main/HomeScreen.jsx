@@ -20,7 +20,8 @@ function periodOf(event, now) {
     if (event.starts_at <= now) return "Now";
     const days = daysFromToday(event.starts_at);
     if (days <= 1) return days === 1 ? "Tomorrow" : "Today";
-    return days < 7 ? "Next few days" : monthOf(event);
+    if (days < 7) return "Next few days";
+    return monthOf(event) === monthOf({ starts_at: now, tz: event.tz }) ? "Later this month" : monthOf(event);
 }
 
 export default function HomeScreen({ navigation }) {
@@ -81,7 +82,7 @@ export default function HomeScreen({ navigation }) {
                     coming.items && (
                         <TextButton
                             label="Past events"
-                            className="mt-1"
+                            className="mt-1 w-full"
                             onPress={() => navigation.navigate("PastEvents")}
                         />
                     )

@@ -25,12 +25,15 @@ function chipFor(event, userId) {
     return needsAnswer(event, userId, currentTime()) && { label: "Answer", tone: "accent" };
 }
 
+/** Where this person stands with the event. Nothing for one that they have only come across. */
+export function StandingChip({ event }) {
+    const userId = useSession((session) => session.userId);
+    const chip = chipFor(event, userId);
+    return chip ? <Chip {...chip} /> : null;
+}
+
 export function EventCard({ event }) {
     const navigation = useNavigation();
-    const chip = chipFor(
-        event,
-        useSession((session) => session.userId),
-    );
     return (
         <Card className="gap-2.5" onPress={() => navigation.navigate("Event", { id: event.id })}>
             <View className="flex-row items-center gap-2.5">
@@ -56,7 +59,7 @@ export function EventCard({ event }) {
                 <Text variant="small" tone="muted">
                     {dotted(describeGoing(event), describeWaiting(event))}
                 </Text>
-                {chip && <Chip {...chip} />}
+                <StandingChip event={event} />
             </View>
         </Card>
     );

@@ -30,7 +30,7 @@ export function AttendeeTotals({ event, onShowNotGoing }) {
                 <Row
                     icon="alert-circle-outline"
                     tone="waiting"
-                    title={`${counted(paid_not_going_total, "person has", "people have")} paid but will not be there`}
+                    title={`${counted(paid_not_going_total, "person", "people")} paid, not going`}
                     onPress={onShowNotGoing}
                 />
             )}

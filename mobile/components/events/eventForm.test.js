@@ -1,0 +1,62 @@
+import { describeConsequences } from "./consequences";
+import { editsTo, following, readValues, valuesForCopy, valuesOf } from "./eventForm";
+
+const event = {
+    title: "Friday football",
+    starts_at: "2100-03-26T19:00:30.000Z",
+    ends_at: "2100-03-26T20:00:00.000Z",
+    rsvp_closes_at: "2100-03-25T12:00:00.000Z",
+    tz: "Europe/London",
+    location: "Pitch 1",
+    description: "",
+    capacity: 10,
+    fee_cents: 500,
+    currency: "GBP",
+    group_id: null,
+    visibility: "private",
+    audience: "invited",
+    counts: { going: 10, waitlist: 3, maybe: 2, not_going: 4 },
+    my_rsvp: { status: "going" },
+};
+
+const typing = (typed) => readValues({ ...valuesOf(event), ...typed }, event);
+
+test("an edit holds only what was changed, read as people type it", () => {
+    expect(editsTo(event, typing({}).details)).toEqual({});
+    const { details } = typing({ capacity: "2,000", fee_cents: "7,50", rsvp_closes_at: "" });
+    expect(editsTo(event, details)).toEqual({ capacity: 2000, fee_cents: 750, rsvp_closes_at: null });
+});
+
+test("each fault is put at its field", () => {
+    const typed = { title: " ", capacity: "ten", fee_cents: "1,250", ends_at: "2100-03-28T01:30" };
+    expect(typing(typed).problems).toEqual({
+        title: "Enter a title.",
+        capacity: "Enter a whole number.",
+        fee_cents: "1,250 can be read two ways. Write 1250 or 1.25.",
+        ends_at: "There is no 01:30 in London that day: the clocks go forward.",
+    });
+});
+
+test("the end and the deadline follow the start, and no deadline stays none", () => {
+    expect(following("2100-03-26T20:00", "2100-03-26T19:00", "2100-03-27T23:30")).toBe("2100-03-28T00:30");
+    expect(following("", "2100-03-26T19:00", "2100-03-27T23:30")).toBe("");
+});
+
+test("a copy is a week on by the local clock, and a copy of an old event is on the next such day", () => {
+    expect(valuesForCopy(event, "2100-03-27T09:00:00.000Z")).toMatchObject({
+        starts_at: "2100-04-02T19:00",
+        ends_at: "2100-04-02T20:00",
+        rsvp_closes_at: "2100-04-01T12:00",
+    });
+    expect(valuesForCopy(event, "2100-04-16T18:30:00.000Z").starts_at).toBe("2100-04-23T19:00");
+});
+
+test.each([
+    [{ capacity: 12 }, "2 people will move to Going."],
+    [{ capacity: null }, "3 people will move to Going."],
+    [{ capacity: 8 }, "All 10 keep their place. Nobody moves up until fewer than 8 are going."],
+    [{ capacity: 11, location: "Pitch 2" }, "1 person will move to Going. 14 people will be told."],
+    [{ description: "Dark shirts" }, ""],
+])("the form says what saving %j will do", (edits, sentence) => {
+    expect(describeConsequences(event, edits)).toBe(sentence);
+});
