@@ -1,4 +1,5 @@
 import { Modal, Pressable, View } from "react-native";
+import { useIsMotionReduced } from "../hooks/motion";
 
 /** The dimmed ground under a sheet or a dialog. A tap on it, Escape or Android's Back closes it. */
 export function Overlay({ label, onClose, className, children }) {
@@ -7,7 +8,7 @@ export function Overlay({ label, onClose, className, children }) {
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            animationType="fade"
+            animationType={useIsMotionReduced() ? "none" : "fade"}
             aria-label={label}
             onRequestClose={onClose}
         >

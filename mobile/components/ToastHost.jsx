@@ -1,6 +1,8 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
+import { repeatFreshToast } from "../utils/toast";
 import { Icon } from "./Icon";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
@@ -34,5 +36,6 @@ const KINDS = {
 
 /** Toasts come down below the header, so that Back stays in reach. */
 export function ToastHost() {
+    useEffect(() => repeatFreshToast, []);
     return <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 68} />;
 }

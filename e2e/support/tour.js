@@ -1,0 +1,36 @@
+import { button } from "./test.js";
+
+const tab = (name) => (page) => page.getByRole("tab", { name }).click();
+const press = (name) => (page) => button(page, name).first().click();
+
+/** Every screen of the sample community, as `[name, person, path, words that show it is ready, step?]`. */
+export const tourOf = ({ organizer, waiting, club, game, kit, link }) => [
+    ["sign-in", null, "/", "Your name"],
+    ["invite", null, `/invite/${link.code}`, "invited by"],
+    ["home", waiting, "/", "Seed swap"],
+    ["create", waiting, "/", "New group", press("Create")],
+    ["discover", waiting, "/discover", "Open rehearsal"],
+    ["inbox", organizer, "/inbox", "ten minutes late"],
+    ["profile", organizer, "/profile", "Sign out"],
+    ["notifications", waiting, "/notifications", "has changed"],
+    ["past-events", waiting, "/past-events", /^No/],
+    ["event", waiting, `/events/${game.id}`, "2nd on the waitlist"],
+    ["leave-waitlist", waiting, `/events/${game.id}`, "Keep", press("Maybe")],
+    ["event-organizer", organizer, `/events/${game.id}`, "You are going"],
+    ["invite-sheet", organizer, `/events/${game.id}`, "Share link", press("Invite")],
+    ["attendees", organizer, `/events/${game.id}/attendees`, "Ben Lloyd"],
+    ["attendees-member", waiting, `/events/${game.id}/attendees`, "Ben Lloyd"],
+    ["event-form", organizer, "/event-form", "Who can see it"],
+    ["time-zones", organizer, "/event-form", "Midway", press(/Time zone/)],
+    ["group", organizer, `/groups/${club.id}`, "10 of 10 going"],
+    ["group-members", organizer, `/groups/${club.id}`, "Ben Lloyd", tab(/Members/)],
+    ["group-polls", organizer, `/groups/${club.id}`, "in spring", tab(/Polls/)],
+    ["group-tasks", organizer, `/groups/${club.id}`, "Wash the bibs", tab(/Tasks/)],
+    ["group-form", organizer, `/group-form/${club.id}`, "Description"],
+    ["chat", waiting, `/threads/${club.id}`, "Who has the ball"],
+    ["polls", organizer, `/polls/event/${game.id}`, /^No/],
+    ["poll-form", organizer, `/poll-form/event/${game.id}`, "Question"],
+    ["tasks", organizer, `/tasks/event/${game.id}`, /^No/],
+    ["task-list", waiting, `/task-lists/${kit.id}`, "Wash the bibs"],
+    ["unsubscribe", null, "/unsubscribe/unknown", /not/],
+];
