@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { answer, answerInTurn, createEvent, placesOf } from "../../../server/testing/scenes";
 import { useConnection } from "../../context/connection";
+import { pickOnAndroid } from "../../testing/androidPickers";
 import { openApp, person, press, type } from "../../testing/app";
 import { fakeSocket } from "../../testing/fakeSocket";
 
@@ -84,4 +86,29 @@ test("an organizer records an amount, and a mark that the server did not get fli
     expect(checkIn()).toBeChecked();
     await shows(/Cannot reach the server/);
     await waitFor(() => expect(checkIn()).not.toBeChecked());
+});
+
+test("the phone's own picker moves the start, in the event's zone, and the end and the deadline follow", async () => {
+    const { host, event, path } = await fullGame({
+        starts_at: "2100-06-04T18:00:00Z",
+        rsvp_closes_at: "2100-06-03T11:00:00Z",
+    });
+    await openApp(host, `/event-form/${event.id}`);
+    const timestamp = Date.parse("2100-06-11T20:30Z");
+
+    pickOnAndroid(timestamp);
+    await press("Starts: Fri 4 Jun, 19:00");
+    if (Platform.OS === "ios") {
+        fireEvent(await screen.findByTestId("date-time-picker"), "change", { nativeEvent: { timestamp } });
+        await shows("Fri 11 Jun, 20:30");
+        await press("Done");
+    }
+    await shows("2 people will be told.");
+    await press("Save changes");
+
+    await shows("Fri 11 June 2100, 20:30–21:30");
+    expect(await host.get(path)).toMatchObject({
+        starts_at: "2100-06-11T19:30:00.000Z",
+        rsvp_closes_at: "2100-06-10T12:30:00.000Z",
+    });
 });
