@@ -1,4 +1,7 @@
 import { codeSessionReply, deletionReply, sessionReply, userReply } from "../../contract/accounts";
+import { counted } from "../../contract/words";
+import { confirm } from "../context/dialog";
+import { useOutbox } from "../context/outbox";
 import { beginSession, endSession } from "../context/session";
 import { api } from "../utils/api";
 import { refresh, remember } from "../utils/cache";
@@ -7,9 +10,6 @@ import { savePicture } from "../utils/pictures";
 import { useResource } from "./resource";
 
 export const useMe = () => useResource("/me", userReply);
-
-/** True until the server has said otherwise. */
-export const useSendsMail = () => useResource("/health").data?.sends_mail ?? true;
 
 export const useDeletionPlan = () => useResource("/me/deletion", deletionReply);
 
@@ -43,6 +43,16 @@ function forgetAccount() {
 }
 
 export async function signOut() {
+    const { unsent } = useOutbox.getState();
+    if (unsent.length > 0) {
+        const isSure = await confirm({
+            title: "Sign out?",
+            message: `${counted(unsent.length, "unsent message")} will be lost.`,
+            confirmLabel: "Sign out anyway",
+            tone: "danger",
+        });
+        if (!isSure) return;
+    }
     // This device forgets the session at once, whether or not the server can be told.
     const told = api.post("/auth/sign-out").catch(() => {});
     forgetAccount();

@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { requestCode, useMe, useSendsMail } from "../../hooks/account";
+import { requestCode, useMe } from "../../hooks/account";
 import { useAction } from "../../hooks/action";
+import { useSendsMail } from "../../hooks/mail";
 import { toast } from "../../utils/toast";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
