@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { IANAZone } from "luxon";
 import writeExcelFile from "write-excel-file/node";
-import { decimalsOf, toMajorUnits } from "../../contract/money.js";
+import { decimalsOf } from "../../contract/money.js";
 import { DAY, MINUTE } from "../../contract/time.js";
 
 /** In the order of the sheet. */
@@ -30,23 +30,27 @@ function clockOf(tz) {
     };
 }
 
-const yesOrNo = (isSo) => (isSo ? "Yes" : "No");
+const yesOrNo = (isSo) => ({ value: isSo ? "Yes" : "No", align: "center" });
 
 function columnsFor({ currency, tz }) {
-    const amountFormat = (0).toFixed(decimalsOf(currency));
-    const amount = (cents) => ({ type: Number, format: amountFormat, value: toMajorUnits(cents, currency) });
+    const decimals = decimalsOf(currency);
+    const amount = (cents) => ({
+        type: Number,
+        format: (0).toFixed(decimals),
+        value: cents / 10 ** decimals,
+    });
 
     const clockAt = clockOf(tz);
     const date = (time) => ({ type: Date, format: "yyyy-mm-dd hh:mm", value: clockAt(Date.parse(time)) });
 
     return [
-        { title: "Name", width: 30, cell: ({ display_name }) => text(display_name) },
-        { title: "Email", width: 34, cell: ({ email }) => (email ? text(email) : null) },
-        { title: "RSVP", width: 12, cell: ({ status }) => STATUS_IN_WORDS[status] },
-        { title: "Paid", width: 8, cell: ({ paid }) => yesOrNo(paid) },
-        { title: "Amount", width: 14, align: "right", cell: ({ paid_cents }) => amount(paid_cents) },
-        { title: "Checked in", width: 13, cell: ({ checked_in }) => yesOrNo(checked_in) },
-        { title: "RSVP time", width: 18, align: "right", cell: ({ updated_at }) => date(updated_at) },
+        { title: "Name", width: 26, cell: ({ display_name }) => text(display_name) },
+        { title: "Email", width: 30, cell: ({ email }) => (email ? text(email) : null) },
+        { title: "RSVP", width: 10, cell: ({ status }) => STATUS_IN_WORDS[status] },
+        { title: "Paid", width: 7, align: "center", cell: ({ paid }) => yesOrNo(paid) },
+        { title: "Amount", width: 11, align: "right", cell: ({ paid_cents }) => amount(paid_cents) },
+        { title: "Checked in", width: 13, align: "center", cell: ({ checked_in }) => yesOrNo(checked_in) },
+        { title: "RSVP time", width: 17, align: "right", cell: ({ updated_at }) => date(updated_at) },
     ];
 }
 
@@ -57,10 +61,11 @@ export function writeSheet({ event, answers }) {
     const rows = answers
         .toSorted((a, b) => STATUSES.indexOf(a.status) - STATUSES.indexOf(b.status) || a.seq - b.seq)
         .map((answer) => columns.map(({ cell }) => cell(answer)));
-    return writeExcelFile([header, ...rows], {
+    const layout = {
         sheet: "Attendees",
         columns: columns.map(({ width }) => ({ width })),
         stickyRowsCount: 1,
         orientation: "landscape",
-    }).toBuffer();
+    };
+    return writeExcelFile([header, ...rows], layout, { fontFamily: "Arial", fontSize: 10 }).toBuffer();
 }

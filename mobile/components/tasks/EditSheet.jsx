@@ -1,18 +1,10 @@
 import { useFormState } from "react-hook-form";
 import { confirm } from "../../context/dialog";
 import { useAction } from "../../hooks/action";
-import { useSubmit } from "../../hooks/form";
+import { DISCARDING, useSubmit } from "../../hooks/form";
 import { Button } from "../Button";
 import { FormError, FormField } from "../Form";
 import { Sheet } from "../Sheet";
-
-const DISCARDING = {
-    title: "Discard your changes?",
-    message: "What you typed has not been saved.",
-    confirmLabel: "Discard",
-    cancelLabel: "Keep editing",
-    tone: "danger",
-};
 
 /**
  * The form of a task or a list: its title, then any more fields as children. `deletion` is

@@ -1,0 +1,101 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import * as Calendar from "expo-calendar/legacy";
+import { Linking, Platform } from "react-native";
+import { createEvent, inHours } from "../../../server/testing/scenes";
+import { openApp, person, press } from "../../testing/app";
+import { fakeSocket } from "../../testing/fakeSocket";
+
+jest.mock("expo-calendar/legacy", () => ({
+    EntityTypes: { EVENT: "event" },
+    requestCalendarPermissionsAsync: jest.fn(),
+    getCalendarsAsync: jest.fn(),
+    getDefaultCalendarAsync: async () => ({ id: "default" }),
+    getEventsAsync: jest.fn(),
+    createEventAsync: jest.fn(),
+    updateEventAsync: jest.fn(),
+}));
+
+const HOLIDAYS = { id: "holidays", allowsModifications: false };
+let entries;
+
+beforeEach(() => {
+    entries = [];
+    Calendar.requestCalendarPermissionsAsync.mockResolvedValue({ granted: true });
+    Calendar.getCalendarsAsync.mockResolvedValue([
+        HOLIDAYS,
+        { id: "hidden", allowsModifications: true, isPrimary: true, isVisible: false },
+        { id: "default", allowsModifications: true },
+        { id: "primary", allowsModifications: true, isPrimary: true },
+    ]);
+    Calendar.getEventsAsync.mockImplementation(async (ids, from, to) =>
+        entries.filter(
+            ({ calendarId, startDate }) => ids.includes(calendarId) && from <= startDate && startDate <= to,
+        ),
+    );
+    Calendar.createEventAsync.mockImplementation(async (calendarId, details) => {
+        entries.push({ ...details, calendarId, id: `${entries.length}` });
+    });
+    Calendar.updateEventAsync.mockImplementation(async (id, details) =>
+        Object.assign(entries[id], { alarms: [] }, details),
+    );
+});
+
+async function openOwnEvent() {
+    const host = await person();
+    const event = await createEvent(host, { location: "Mill Lane" });
+    await openApp(host, `/events/${event.id}`);
+    return { host, event };
+}
+
+test("adding again after an edit updates the one entry, and keeps the person's alerts", async () => {
+    const { host, event } = await openOwnEvent();
+    entries.push({
+        id: "0",
+        calendarId: "primary",
+        title: event.title,
+        startDate: new Date(event.starts_at),
+        notes: null,
+    });
+    await press("Add to calendar");
+    await screen.findByText("Added to your calendar.");
+    expect(entries[1]).toMatchObject({
+        calendarId: Platform.OS === "ios" ? "default" : "primary",
+        title: event.title,
+        startDate: new Date(event.starts_at),
+        endDate: new Date(event.ends_at),
+        timeZone: "Europe/London",
+    });
+
+    const alarms = [{ relativeOffset: -30 }];
+    entries[1].alarms = alarms;
+    const edits = { location: "North park", starts_at: inHours(900), ends_at: inHours(901) };
+    await host.patch(`/events/${event.id}`, edits);
+    fakeSocket().receive("event:changed", { event_id: event.id });
+    await screen.findByText("North park");
+    await press("Add to calendar");
+    await screen.findByText("Your calendar's entry is up to date.");
+    expect(entries).toHaveLength(2);
+    expect(entries[1]).toMatchObject({
+        location: "North park",
+        startDate: new Date(edits.starts_at),
+        alarms,
+    });
+});
+
+test("denied access is explained, with the way to Settings", async () => {
+    Calendar.requestCalendarPermissionsAsync.mockResolvedValue({ granted: false });
+    const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+    await openOwnEvent();
+    await press("Add to calendar");
+    await screen.findByText("Calendar access is off");
+    await press("Open Settings");
+    await waitFor(() => expect(openSettings).toHaveBeenCalled());
+    expect(entries).toEqual([]);
+});
+
+test("a phone with no calendar to write to says so", async () => {
+    Calendar.getCalendarsAsync.mockResolvedValue([HOLIDAYS]);
+    await openOwnEvent();
+    await press("Add to calendar");
+    expect(await screen.findByText(/has no calendar to add to/)).toBeOnTheScreen();
+});
