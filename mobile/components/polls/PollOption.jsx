@@ -21,7 +21,7 @@ export function PollOption({ poll, index, onPress }) {
             <View className="flex-row items-center gap-2">
                 {isMine && <Icon name="checkmark-circle" tone="accent" />}
                 {!isMine && !poll.closed && <Icon name="ellipse-outline" tone="muted" />}
-                <Text variant="strong" className="flex-1">
+                <Text variant="strong" className="min-w-0 flex-1">
                     {poll.options[index]}
                 </Text>
                 <Text variant="smallStrong" tone={isMine ? "accent" : "muted"}>

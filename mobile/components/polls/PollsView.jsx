@@ -22,7 +22,7 @@ export function PollsView({ scope, canManage }) {
             renderItem={(poll) => <PollCard poll={poll} canManage={canManage} />}
             header={
                 canManage && polls.items?.length > 0 ? (
-                    <Button {...newPoll} kind="outline" size="small" className="mb-3" />
+                    <Button {...newPoll} kind="outline" size="small" className="mb-3 w-full" />
                 ) : null
             }
             empty={

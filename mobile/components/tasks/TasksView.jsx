@@ -16,7 +16,7 @@ export function TasksView({ scope, canManage }) {
                 lists={lists}
                 header={
                     canManage && lists.items?.length > 0 ? (
-                        <Button {...newList} kind="outline" size="small" className="mb-3" />
+                        <Button {...newList} kind="outline" size="small" className="mb-3 w-full" />
                     ) : null
                 }
                 empty={
