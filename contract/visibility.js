@@ -25,9 +25,8 @@ export const describeGroupSight = (visibility) =>
 export function describeGroupChange(visibility, { open_events, private_events }) {
     if (visibility === "open") {
         return sentences(
-            "Anyone with an account will be able to find this group and join it.",
-            "Once in, they see the members and the contact details that members share.",
-            "They will not see the messages, polls and task lists from before now.",
+            "Whoever joins will see the members and the contact details that they share,",
+            "but not the messages, polls and task lists from before now.",
             private_events > 0 &&
                 `Its ${counted(private_events, "upcoming private event")} will stay hidden from them.`,
         );
@@ -47,7 +46,8 @@ export function describeEventSight(event, group) {
     const sight = sightOf(event, group);
     if (sight === "open") return "Anyone with an account can find it in Discover and answer.";
     if (!group) return "Only you and the people you invite.";
-    if (sight === "invited") return `Only you, the organizers of ${group.name} and the people you invite.`;
+    if (sight === "invited")
+        return `Only its host, the organizers of ${group.name} and the people you invite.`;
     if (group.visibility === "open") {
         return `The members of ${group.name}, which anyone can join, and the people you invite.`;
     }

@@ -186,7 +186,8 @@ test("a refused cover is explained, and trying again makes no second group", asy
 
     await field(page, "Name").fill("Choir");
     await saveWith(Buffer.from("not a picture"), "Choose cover", "Create group");
-    await expect(page.getByRole("alert")).toHaveText(new RegExp(NOT_A_PICTURE));
+    await expect(page.getByRole("alert")).toContainText(NOT_A_PICTURE);
+    await expect(page.getByRole("alert")).toBeInViewport();
     const picture = sharp({ create: { width: 800, height: 400, channels: 3, background: "teal" } });
     await saveWith(await picture.png().toBuffer(), "Change cover", "Save changes");
 

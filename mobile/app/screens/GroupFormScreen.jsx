@@ -15,9 +15,9 @@ import { useIsOnline } from "../../context/connection";
 import { useDiscardGuard, useSubmit } from "../../hooks/form";
 import { createGroup, editGroup, saveCover, useGroupDetails, useGroupReach } from "../../hooks/groups";
 
-const BLANK = { name: "", description: "", visibility: "private", image: undefined };
+const BLANK = { name: "", description: "", visibility: "private", cover: undefined };
 
-const formInput = groupInput.extend({ image: z.any().optional() });
+const formInput = groupInput.extend({ cover: z.any().optional() });
 
 /** Edits the group `id`, or creates one. */
 export default function GroupFormScreen({ navigation, route: { params = {} } }) {
@@ -43,13 +43,13 @@ function GroupForm({ group, reach, navigation }) {
     });
     const { control } = form;
     const { field: visibility } = useController({ control, name: "visibility" });
-    const { field: cover, fieldState: coverState } = useController({ control, name: "image" });
+    const { field: cover } = useController({ control, name: "cover" });
     const markSaved = useDiscardGuard(form);
 
-    const [submit, isBusy] = useSubmit(form, async ({ image, ...details }) => {
+    const [submit, isBusy] = useSubmit(form, async ({ cover: picture, ...details }) => {
         const stored = await (saved ? editGroup(saved, details) : createGroup(details));
         setSaved({ id: stored.id, ...details });
-        await saveCover(stored.id, image);
+        await saveCover(stored.id, picture);
         markSaved();
         navigation.popTo("Group", { id: stored.id });
     });
@@ -98,7 +98,6 @@ function GroupForm({ group, reach, navigation }) {
                 url={group?.cover_url}
                 value={cover.value}
                 onChange={cover.onChange}
-                error={coverState.error?.message}
             />
         </Screen>
     );

@@ -11,6 +11,7 @@ import { Button } from "../Button";
 import { Card } from "../Card";
 import { Chip } from "../Chip";
 import { DateTile } from "../events/DateTile";
+import { StandingChip } from "../events/EventCard";
 import { describeGoing, describeStart, describeWaiting, dotted } from "../events/wording";
 import { Tap } from "../Tap";
 import { Text } from "../Text";
@@ -78,7 +79,7 @@ export function OpenEventCard({ event }) {
             size={dotted(describeGoing(event), describeWaiting(event))}
         >
             {INTERESTED.includes(event.my_rsvp?.status) ? (
-                <Chip label="Joined" icon="checkmark" tone="going" />
+                <StandingChip event={event} />
             ) : (
                 <JoinEventButton event={event} />
             )}
