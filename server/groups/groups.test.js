@@ -21,7 +21,7 @@ test("a group is private unless chosen open, and its maker owns it", async () =>
         [group.name, group.visibility, group.my_role, group.member_count, group.can_manage],
         ["Book club", "private", "owner", 1, true],
     );
-    assert.deepEqual((await owner.get("/home")).groups, [group]);
+    assert.deepEqual((await owner.get("/home")).groups, [{ ...group, unread: 0 }]);
 });
 
 test("a name takes 2 to 60 characters, and the error stands at its field", async () => {
