@@ -14,7 +14,8 @@ module.exports = {
     presets: [require("nativewind/preset")],
     theme: {
         extend: {
-            colors: { ...Object.fromEntries(themed), solid: SOLID },
+            // On the web, Tailwind gives an empty field the colour gray-400.
+            colors: { ...Object.fromEntries(themed), solid: SOLID, gray: { 400: "rgb(var(--muted))" } },
             fontFamily: { regular: ["SpaceGrotesk-Regular"], heavy: ["SpaceGrotesk-Bold"] },
             maxWidth: { column: "640px" },
         },

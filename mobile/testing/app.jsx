@@ -40,6 +40,8 @@ export async function openApp(who, path) {
     await screen.findAllByRole("button");
 }
 
-export const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+export async function press(name) {
+    fireEvent.press(await screen.findByRole("button", { name }));
+}
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import "./androidPickers";
 
 Object.assign(globalThis, globalThis.nodeNetwork);
 configure({ asyncUtilTimeout: 20_000 });
