@@ -3,6 +3,7 @@ import { email } from "./fields.js";
 // Marks that ride along unseen when text is copied from a page or an address book.
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const QUOTED_NAME = /"(?:[^"\\<>]|\\.)*"\s*(?=<)/g;
+const NAME_AND_ADDRESS = /([^<>]*)<([^<>]*)>/gy;
 const COMMENT = /\([^()@]*\)/g;
 const LABEL_OR_BULLET = /^\s*(?:[^@:<]{1,60}:\s|[-*•]\s|\d+[.)]\s)/;
 const SURNAME_FIRST = /^[^@<>,]+,[^@<>,]+<[^<>]+>\s*$/;
@@ -51,7 +52,7 @@ const candidatesIn = (entry) =>
     entry
         .replace(COMMENT, " ")
         .replace(LABEL_OR_BULLET, "")
-        .replace(/([^<>]*)<([^<>]*)>/g, (_, name, address) => ` ${addressesAmong(name)} ${address} `)
+        .replace(NAME_AND_ADDRESS, (_, name, address) => ` ${addressesAmong(name)} ${address} `)
         .split(/\s+/)
         .filter((word) => !/^(?:|and|&|["'.])$/.test(word));
 

@@ -3,13 +3,12 @@ import { inviteUrl } from "../invites/issue.js";
 import { isPending } from "../invites/expiry.js";
 import { selectInviteViews } from "../invites/views.js";
 import { isMuted } from "../notices/views.js";
-import { whenFact } from "./message.js";
+import { previewFacts } from "./message.js";
 import { unsubscribeToken } from "./unsubscribe.js";
 
 /** It says no more than the preview does, since the reader has not accepted yet. */
 export async function inviteLetter({ db, now }, mail, settings) {
     const invite = await selectInviteViews(db, now)
-        .select("events.ends_at")
         .where("invites.id", "=", mail.cause)
         .where(isPending(now))
         .where(sql`not ${isMuted(sql.ref("invites.user_id"), "invite")}`)
@@ -20,7 +19,7 @@ export async function inviteLetter({ db, now }, mail, settings) {
     return {
         subject,
         lead: subject,
-        facts: invite.starts_at ? [whenFact(invite)] : [],
+        facts: previewFacts(invite),
         action: { label: "See the invite", url: inviteUrl(settings, invite.code) },
         note: `This invite is for ${mail.address} only. If it is not for you, you can ignore this mail.`,
         unsubscribeToken: invite.user_id && unsubscribeToken(settings, invite.user_id, "invite"),

@@ -1,5 +1,5 @@
 import escapeHtml from "escape-html";
-import { describeSpan, zoneCity } from "../../contract/time.js";
+import { describeMoment, describeSpan, zoneCity } from "../../contract/time.js";
 import { unsubscribePage } from "./unsubscribe.js";
 
 /*
@@ -7,7 +7,16 @@ import { unsubscribePage } from "./unsubscribe.js";
  * Only this file turns it into headers and HTML, so users' text is escaped in one place.
  */
 
-export const whenFact = (event) => ["When", `${describeSpan(event)} (${zoneCity(event.tz)} time)`];
+const when = (words, zone) => ["When", `${words} (${zoneCity(zone)} time)`];
+
+/** All that an invitee may learn of an event before accepting. */
+export const previewFacts = ({ starts_at, tz }) =>
+    starts_at ? [when(describeMoment(starts_at, tz), tz)] : [];
+
+export const eventFacts = (event) => [
+    when(describeSpan(event), event.tz),
+    ...(event.location ? [["Where", event.location]] : []),
+];
 
 export function toMessage(mail, letter, { publicUrl, mailFrom = "Turnout <turnout@localhost>" }) {
     const { subject, unsubscribeToken: token } = letter;
@@ -55,9 +64,10 @@ const STYLE = {
 
 const link = (label, url, style) => `<a href="${escapeHtml(url)}" style="${style}">${escapeHtml(label)}</a>`;
 
-const asHtml = ({ lead, facts, action, note, unsubscribeUrl }) =>
+const asHtml = ({ subject, lead, facts, action, note, unsubscribeUrl }) =>
     [
-        `<!doctype html><html lang="en"><body><div style="${STYLE.page}">`,
+        `<!doctype html><html lang="en"><head><title>${escapeHtml(subject)}</title></head>`,
+        `<body><div style="${STYLE.page}">`,
         `<p style="${STYLE.brand}">TURNOUT</p>`,
         `<p style="${STYLE.lead}">${escapeHtml(lead)}</p>`,
         ...facts.map(([name, value]) => `<p><b>${escapeHtml(name)}:</b> ${escapeHtml(value)}</p>`),

@@ -6,7 +6,7 @@ import { prepared } from "../db/prepared.js";
 import { inviteUrl } from "../invites/issue.js";
 import { pendingInviteCode } from "../invites/views.js";
 import { presentNotice, selectNoticeViews } from "../notices/views.js";
-import { whenFact } from "./message.js";
+import { eventFacts, previewFacts } from "./message.js";
 import { unsubscribeToken } from "./unsubscribe.js";
 
 const selectNotice = prepared((db, { id }) => selectNoticeViews(db).where("notices.id", "=", id));
@@ -91,7 +91,7 @@ function news({ notice, event, now }, settings) {
     return {
         subject: type.subject(event),
         lead: type.lead?.(event) ?? notice.body,
-        facts: [whenFact(event), ...(event.location && event.is_seen ? [["Where", event.location]] : [])],
+        facts: event.is_seen ? eventFacts(event) : previewFacts(event),
         action: {
             label: type.action,
             url: event.is_seen ? eventUrl(settings, event) : inviteUrl(settings, event.invite_code),

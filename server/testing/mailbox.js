@@ -64,9 +64,15 @@ export function openMailbox(dataDir) {
     return { all, next };
 }
 
+/** Has a test server try the mail that is due, and resolves when no try is under way. */
+export async function tryDueMail({ app }) {
+    app.store.committed.emit("mailQueued");
+    await app.background.idle();
+}
+
 /** Resolves once a test server has sent or dropped all queued mail, so a test can show that none came. */
-export const mailSettled = ({ app, db }) =>
+export const mailSettled = (server) =>
     eventually(async () => {
-        app.store.committed.emit("mailQueued");
-        return !(await db.selectFrom("mails").select("id").executeTakeFirst());
+        await tryDueMail(server);
+        return !(await server.db.selectFrom("mails").select("id").executeTakeFirst());
     }, "the mail queue to empty");
