@@ -14,6 +14,8 @@ export function openSqlite(file) {
     // Set on every open: a WAL file reopens as NORMAL, which can lose the last commits in a power cut.
     connection.pragma("synchronous = FULL");
     connection.pragma("foreign_keys = ON");
+    // Overwrites deleted rows wherever that costs no extra write.
+    connection.pragma("secure_delete = FAST");
     // Gives the space back after a large write, or a long backup, has made the log grow.
     connection.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
 

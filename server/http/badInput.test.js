@@ -71,7 +71,7 @@ const original = await readContents(server.db);
 // A wrong try is counted although it is refused, and mail leaves its queue in its own time.
 const watched = TABLES.filter((table) => !["allowances", "sign_in_codes", "mails"].includes(table));
 const untouched = await readContents(server.db, watched);
-const errorsLogged = mock.method(server.app.log, "error");
+const errorsLogged = mock.method(process.stderr, "write");
 
 /** Runs `send`, which gives the refusal or nothing, for each input, always on the same data. */
 async function checkEach(inputs, fieldCount, send, { writes }) {
@@ -179,11 +179,12 @@ for (const [name, zodSchema] of Object.entries(CLIENT_EVENTS)) {
     });
 }
 
-test("the input got past the checks of nearly every route, and nothing failed in the background", async () => {
+test("the input got past the checks of nearly every route, and nothing was logged as failed", async () => {
     assert.ok(neverAccepted.length < routes.length / 10, neverAccepted.join("\n"));
     await server.app.background.idle();
+    const lines = errorsLogged.mock.calls.map((call) => String(call.arguments[0]));
     assert.deepEqual(
-        errorsLogged.mock.calls.map((call) => call.arguments),
+        lines.filter((line) => line.includes('"level"')),
         [],
     );
 });

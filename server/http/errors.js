@@ -1,6 +1,8 @@
 import { ERRORS, Refusal } from "../../contract/errors.js";
 import { isOutage } from "../db/outage.js";
 
+const BROKEN_REFERENCE = ["SQLITE_CONSTRAINT_FOREIGNKEY", "23503"];
+
 /** Turns whatever a request or a socket event threw into what its sender is told. */
 export function toRefusal(error, log, request = undefined) {
     if (error instanceof Refusal) return error;
@@ -12,6 +14,8 @@ export function toRefusal(error, log, request = undefined) {
         return Refusal.invalid({ body: "The request could not be read." });
     }
     log.error({ err: error, req: request }, "A request failed");
+    // What the write refers to, such as its sender's account, was deleted meanwhile.
+    if (BROKEN_REFERENCE.includes(error.code)) return new Refusal("not_found");
     return new Refusal(isOutage(error) ? "unavailable" : "internal");
 }
 

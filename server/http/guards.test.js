@@ -2,9 +2,11 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { test } from "node:test";
 import { sql } from "kysely";
+import { openSession } from "../accounts/sessions.js";
 import { describeError } from "../log.js";
 import { stopClock } from "../testing/scenes.js";
 import { serverForThisFile } from "../testing/suite.js";
+import { toRefusal } from "./errors.js";
 
 const FINGERPRINT = Array(32).fill("AB").join(":");
 
@@ -104,4 +106,11 @@ test("a logged error says where it came from, and never quotes a value", async (
         assert.ok(logged.type && logged.frames.length > 0);
         assert.doesNotMatch(JSON.stringify(logged), /private/);
     }
+});
+
+test("a write for an account that was deleted meanwhile is not found, rather than a server error", async () => {
+    const error = await server.app.store
+        .write((tx) => openSession(tx, "deleted"))
+        .then(assert.fail, (e) => e);
+    assert.equal(toRefusal(error, { error() {} }).code, "not_found");
 });
