@@ -27,10 +27,7 @@ export default function ProfileScreen({ navigation, route: { params } }) {
 
     const passwordTitle = me?.has_password ? "Change password" : "Set a password";
     return (
-        <Screen
-            scrolls
-            header={<Header hasBack={false} eyebrow={me?.display_name} title="Your" accent="profile" />}
-        >
+        <Screen scrolls header={<Header hasBack={false} eyebrow="Settings" title="Your" accent="profile" />}>
             {me ? (
                 <>
                     <ProfileForm me={me} />

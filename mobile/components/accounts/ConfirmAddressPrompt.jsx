@@ -17,13 +17,16 @@ export function ConfirmAddressPrompt() {
 function Prompt({ email }) {
     const sendsMail = useSendsMail();
     const [isOpen, setOpen] = useState(false);
+    const [isSent, setSent] = useState(false);
     const [begin, isBusy] = useAction(async () => {
-        await requestCode(email);
+        // Opening the sheet again must not replace a code that is on its way.
+        if (!isSent) await requestCode(email);
+        setSent(true);
         setOpen(true);
     });
     const message = sendsMail
-        ? `Confirm ${email}, so that reminders and invites can reach you by mail.`
-        : `Confirm ${email} to get the invites sent to it. This server sends no mail, so reminders come only in the app.`;
+        ? "Confirm your email address, so that reminders and invites can reach you."
+        : "Confirm your email address to see invites sent to it. This server sends no mail, so reminders come only in the app.";
     return (
         <>
             <Banner tone="accent" icon="mail-outline" message={message}>
