@@ -84,6 +84,19 @@ test("leaving a private group frees the place", async () => {
     assert.deepEqual(await placesOf([next], event), ["going"]);
 });
 
+test("deleting an account frees its place, also when it had paid", async () => {
+    const { host, event, going, waiting } = await fullEvent(server, {
+        places: 1,
+        waiting: 1,
+        fee_cents: 500,
+    });
+    await host.patch(`/events/${event.id}/attendees/${going[0].id}`, { paid: true });
+    await going[0].delete("/me");
+    assert.deepEqual(await timesTold(waiting, "promoted"), [1]);
+    const { counts } = await host.get(`/events/${event.id}`);
+    assert.deepEqual(counts, { going: 1, maybe: 0, not_going: 0, waitlist: 0 });
+});
+
 test("after the deadline members can only say Not going, and the queue still moves", async (t) => {
     stopClock(t);
     const { host, event, going, waiting } = await fullEvent(server, {

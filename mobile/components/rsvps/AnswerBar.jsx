@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useConnection } from "../../context/connection";
 import { confirm } from "../../context/dialog";
 import { useAction } from "../../hooks/action";
@@ -37,6 +37,7 @@ function mayLeave({ my_rsvp, counts }, canReturn) {
 /** The tapped button spins at once, and shows a place only when the server has given it. */
 export function AnswerBar({ event }) {
     const [sending, setSending] = useState();
+    const isNarrow = useWindowDimensions().width < 375;
     const now = useNow();
     const { icon, tone, title, note } = describeStanding(event, now);
     const allowed = openAnswers(event, now);
@@ -72,6 +73,7 @@ export function AnswerBar({ event }) {
                             }
                             kind={answer === chosen ? CHOSEN_KINDS[status] : "outline"}
                             disabled={answer !== chosen && !allowed.includes(answer)}
+                            size={isNarrow ? "small" : "medium"}
                             isBusy={sending === answer}
                             onPress={() => send(answer)}
                             className="min-w-[30%] grow"
