@@ -3,6 +3,7 @@ import { AppState, Platform } from "react-native";
 import { useSession } from "../../context/session";
 import { openNotice, refreshNotices, useReminderPlan } from "../../hooks/notices";
 import { offerNotificationsOnce } from "../../hooks/notificationPermission";
+import { isWatchingThread } from "../../hooks/reading";
 import { useSocketEvent } from "../../hooks/socket";
 import { api } from "../../utils/api";
 import { refresh } from "../../utils/cache";
@@ -64,10 +65,8 @@ const registerDevice = async () =>
     api.put("/me/device", { token: await pushGateway.register(), platform: Platform.OS });
 
 function showToast(notice) {
-    const route = navigator.getCurrentRoute();
-    const isBeingRead =
-        notice.type === "message" && route?.name === "Chat" && route.params.id === notice.target_id;
-    if (!isBeingRead) toast.news(notice.body, () => openNotice(notice));
+    if (notice.type === "message" && isWatchingThread(notice.target_id)) return;
+    toast.news(notice.body, () => openNotice(notice));
 }
 
 /** The tap that starts the app is reported before there are screens to go to. */
