@@ -22,19 +22,16 @@ async function fullGame(details) {
 
 const shows = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
 
-// `press` waits for the button's action, which here waits for the reply to its question.
-const tapToBeAsked = async (name) => void fireEvent.press(await screen.findByRole("button", { name }));
-
 afterEach(() => jest.restoreAllMocks());
 
 test("giving up a place that others wait for asks first, and keeping it sends nothing", async () => {
     const { ann, ben, event, path } = await fullGame();
     await openApp(ann, path);
-    await tapToBeAsked("Not going");
+    await press("Not going");
     await press("Keep it");
     expect(await placesOf([ann, ben], event)).toEqual(["going", "waitlist 1"]);
 
-    await tapToBeAsked("Not going");
+    await press("Not going");
     await press("Give it up");
     await shows("You are not going");
     expect(await placesOf([ben], event)).toEqual(["going"]);
