@@ -27,7 +27,7 @@ export function TabCapsule({ state, descriptors, navigation, insets, onCreate })
         >
             <View
                 role="tablist"
-                className="h-[60px] flex-row items-center rounded-full border border-line bg-card px-2 shadow-lg"
+                className="mr-2 h-[60px] shrink flex-row items-center rounded-full border border-line bg-card px-2 shadow-lg"
             >
                 {state.routes.map(({ key, name }, index) => (
                     <CapsuleTab
@@ -54,15 +54,21 @@ function CapsuleTab({ name, options: { icon, tabBarBadge }, isActive, onPress })
             label={tabBarBadge ? `${name}, ${tabBarBadge} unread` : name}
             aria-selected={isActive}
             onPress={onPress}
-            className={`h-11 flex-row items-center gap-2 rounded-full px-3 ${isActive ? "bg-fill" : "bg-transparent"}`}
+            className={`h-11 flex-row items-center gap-2 rounded-full px-3 ${isActive ? "shrink bg-fill" : "bg-transparent"}`}
         >
             <Icon name={isActive ? icon : `${icon}-outline`} size={22} tone={isActive ? "white" : "muted"} />
             {isActive && (
-                <Text variant="chip" tone="white" maxFontSizeMultiplier={1.2}>
+                <Text
+                    variant="chip"
+                    tone="white"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.2}
+                    className="shrink"
+                >
                     {name}
                 </Text>
             )}
-            <View className="absolute -top-0.5 right-0">
+            <View className="absolute -right-1 -top-1">
                 <Badge count={tabBarBadge} />
             </View>
         </Tap>

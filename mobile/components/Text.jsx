@@ -32,5 +32,5 @@ const TONES = {
 
 /** `className` is for layout. Size and weight come from `variant`, and colour from `tone`. */
 export function Text({ variant = "body", tone = "ink", className = "", ...props }) {
-    return <NativeText className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+    return <NativeText className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
 }
