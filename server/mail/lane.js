@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { claimMails, hasDueMail, isTooOld, settleMails } from "./claims.js";
 import { toMessage } from "./message.js";
 import { isRejection, openTransport } from "./transport.js";
@@ -21,10 +22,20 @@ export function openLane({ store, settings, log }, kind, writeLetter) {
         }
     }
 
+    /** Writing a mail takes a millisecond or two, so each starts in a turn of its own. */
+    async function attemptAll(mails) {
+        const attempts = [];
+        for (const mail of mails) {
+            attempts.push(attempt(mail));
+            await setImmediate();
+        }
+        return Promise.all(attempts);
+    }
+
     async function sendWhatIsDue(signal) {
         while (!signal.aborted && (await hasDueMail(store.read(), kind))) {
             const mails = await store.write((tx) => claimMails(tx, kind));
-            const outcomes = await Promise.all(mails.map(attempt));
+            const outcomes = await attemptAll(mails);
             const finished = mails.filter((_, index) => outcomes[index]);
             const failed = mails.filter((_, index) => !outcomes[index]);
             await store.write((tx) => settleMails(tx, { finished, failed }));
