@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { cents } from "../../../contract/fields";
@@ -31,12 +31,9 @@ export function AttendeeSheet({ event, attendee, onClose }) {
     const { user_id, display_name: name, status, position } = attendee;
     const isScheduled = event.status === "scheduled";
 
-    // A toast that is shown over the sheet would close with it.
-    const outcome = useRef();
-    useEffect(() => () => outcome.current && toast.success(outcome.current), []);
     function finish(news) {
-        outcome.current = news;
         onClose();
+        toast.success(news);
     }
 
     const [putFirst] = useAction(async () => {
