@@ -70,7 +70,12 @@ async function knownFor(path) {
 const original = await readContents(server.db);
 // A wrong try is counted although it is refused, and mail leaves its queue in its own time.
 const watched = TABLES.filter((table) => !["allowances", "sign_in_codes", "mails"].includes(table));
-const untouched = await readContents(server.db, watched);
+async function readWatched() {
+    const contents = await readContents(server.db, watched);
+    // Any request may record that its session was used.
+    return { ...contents, sessions: contents.sessions.map(({ token_hash }) => token_hash) };
+}
+const untouched = await readWatched();
 const errorsLogged = mock.method(process.stderr, "write");
 
 /** Runs `send`, which gives the refusal or nothing, for each input, always on the same data. */
@@ -83,7 +88,7 @@ async function checkEach(inputs, fieldCount, send, { writes }) {
         assert.ok(!refusal || (ERRORS[refusal.code][0] < 500 && refusal.message), JSON.stringify(refusal));
         if (!refusal) accepted += 1;
         if (!writes) return;
-        if (refusal) assert.deepEqual(await readContents(server.db, watched), untouched);
+        if (refusal) assert.deepEqual(await readWatched(), untouched);
         else await server.app.store.write((tx) => writeContents(tx, original));
     };
     const numRuns = runsPerField * (fieldCount + 1);
