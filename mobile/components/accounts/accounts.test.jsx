@@ -48,7 +48,7 @@ test("signing out asks first when messages would be lost", async () => {
     const ada = await person();
     await openApp(ada, "/profile");
     useOutbox.setState({ unsent: [{ sender_id: ada.id, client_id: "a", thread_id: "b", body: "Hello" }] });
-    fireEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+    await press("Sign out");
     await screen.findByText("1 unsent message will be lost.");
     expect(storedSession()).toContain(ada.token);
     await press("Sign out anyway");
