@@ -8,6 +8,10 @@ import { DAY, MINUTE } from "../../contract/time.js";
 const STATUS_IN_WORDS = { going: "Going", waitlist: "Waitlist", maybe: "Maybe", not_going: "Not going" };
 const STATUSES = Object.keys(STATUS_IN_WORDS);
 
+// Each styled cell costs time to write, so the rows keep the default font.
+const HEADING = { fontFamily: "Arial", fontSize: 10, fontWeight: "bold" };
+const AT_RIGHT = { align: "right", indent: 1 };
+
 /** The text format keeps "=1+1" as text also when the cell is edited. */
 function text(words) {
     // A spreadsheet reads "_x0041_" as "A", unless its underscore is written in the same way.
@@ -30,7 +34,7 @@ function clockOf(tz) {
     };
 }
 
-const yesOrNo = (isSo) => ({ value: isSo ? "Yes" : "No", align: "center" });
+const yesOrNo = (isSo) => (isSo ? "Yes" : "No");
 
 function columnsFor({ currency, tz }) {
     const decimals = decimalsOf(currency);
@@ -47,17 +51,22 @@ function columnsFor({ currency, tz }) {
         { title: "Name", width: 26, cell: ({ display_name }) => text(display_name) },
         { title: "Email", width: 30, cell: ({ email }) => (email ? text(email) : null) },
         { title: "RSVP", width: 10, cell: ({ status }) => STATUS_IN_WORDS[status] },
-        { title: "Paid", width: 7, align: "center", cell: ({ paid }) => yesOrNo(paid) },
-        { title: "Amount", width: 11, align: "right", cell: ({ paid_cents }) => amount(paid_cents) },
-        { title: "Checked in", width: 13, align: "center", cell: ({ checked_in }) => yesOrNo(checked_in) },
-        { title: "RSVP time", width: 17, align: "right", cell: ({ updated_at }) => date(updated_at) },
+        { title: "Paid", width: 7, cell: ({ paid }) => yesOrNo(paid) },
+        { title: "Amount", width: 11, style: AT_RIGHT, cell: ({ paid_cents }) => amount(paid_cents) },
+        { title: "Checked in", width: 13, cell: ({ checked_in }) => yesOrNo(checked_in) },
+        {
+            title: "RSVP time",
+            width: 17,
+            style: { align: "right" },
+            cell: ({ updated_at }) => date(updated_at),
+        },
     ];
 }
 
 /** The .xlsx file's bytes: a row for each answer, by status and then in the order of answering. */
 export function writeSheet({ event, answers }) {
     const columns = columnsFor(event);
-    const header = columns.map(({ title, align }) => ({ value: title, fontWeight: "bold", align }));
+    const header = columns.map(({ title, style }) => ({ value: title, ...HEADING, ...style }));
     const rows = answers
         .toSorted((a, b) => STATUSES.indexOf(a.status) - STATUSES.indexOf(b.status) || a.seq - b.seq)
         .map((answer) => columns.map(({ cell }) => cell(answer)));
@@ -67,5 +76,5 @@ export function writeSheet({ event, answers }) {
         stickyRowsCount: 1,
         orientation: "landscape",
     };
-    return writeExcelFile([header, ...rows], layout, { fontFamily: "Arial", fontSize: 10 }).toBuffer();
+    return writeExcelFile([header, ...rows], layout).toBuffer();
 }
