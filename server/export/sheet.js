@@ -10,7 +10,6 @@ const STATUSES = Object.keys(STATUS_IN_WORDS);
 
 // Each styled cell costs time to write, so the rows keep the default font.
 const HEADING = { fontFamily: "Arial", fontSize: 10, fontWeight: "bold" };
-const AT_RIGHT = { align: "right", indent: 1 };
 
 /** The text format keeps "=1+1" as text also when the cell is edited. */
 function text(words) {
@@ -52,12 +51,12 @@ function columnsFor({ currency, tz }) {
         { title: "Email", width: 30, cell: ({ email }) => (email ? text(email) : null) },
         { title: "RSVP", width: 10, cell: ({ status }) => STATUS_IN_WORDS[status] },
         { title: "Paid", width: 7, cell: ({ paid }) => yesOrNo(paid) },
-        { title: "Amount", width: 11, style: AT_RIGHT, cell: ({ paid_cents }) => amount(paid_cents) },
+        { title: "Amount", width: 11, align: "right", cell: ({ paid_cents }) => amount(paid_cents) },
         { title: "Checked in", width: 13, cell: ({ checked_in }) => yesOrNo(checked_in) },
         {
             title: "RSVP time",
             width: 17,
-            style: { align: "right" },
+            align: "right",
             cell: ({ updated_at }) => date(updated_at),
         },
     ];
@@ -66,7 +65,7 @@ function columnsFor({ currency, tz }) {
 /** The .xlsx file's bytes: a row for each answer, by status and then in the order of answering. */
 export function writeSheet({ event, answers }) {
     const columns = columnsFor(event);
-    const header = columns.map(({ title, style }) => ({ value: title, ...HEADING, ...style }));
+    const header = columns.map(({ title, align }) => ({ value: title, align, ...HEADING }));
     const rows = answers
         .toSorted((a, b) => STATUSES.indexOf(a.status) - STATUSES.indexOf(b.status) || a.seq - b.seq)
         .map((answer) => columns.map(({ cell }) => cell(answer)));
