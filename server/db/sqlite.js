@@ -14,6 +14,9 @@ export function openSqlite(file) {
     // Set on every open: a WAL file reopens as NORMAL, which can lose the last commits in a power cut.
     connection.pragma("synchronous = FULL");
     connection.pragma("foreign_keys = ON");
+    // Each write has a savepoint, which would otherwise copy the pages that it changes to a temporary file.
+    connection.pragma("temp_store = MEMORY");
+    connection.pragma(`cache_size = -${32 * 1024}`); // In KiB.
     // Overwrites deleted rows wherever that costs no extra write.
     connection.pragma("secure_delete = FAST");
     // Gives the space back after a large write, or a long backup, has made the log grow.
