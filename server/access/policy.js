@@ -52,3 +52,6 @@ export const joinedEvent = (user) => sql`(events.deleted_at is null and (
     (((events.visibility = 'open' and ${isInterested(user)}) or ${isInAudience(user)})
         and not ${barredFromEvent(user)})
     or ${organizesEvent(user)}))`;
+
+/** A rule as a column of 1 or 0. Only as a condition does SQLite skip the lookups that cannot change it. */
+export const whether = (rule) => sql`case when ${rule} then 1 else 0 end`;

@@ -1,7 +1,15 @@
 import { sql } from "kysely";
 import { Refusal } from "../../contract/errors.js";
 import { prepared } from "../db/prepared.js";
-import { barredFromEvent, joinedEvent, joinedGroup, organizesEvent, seesEvent, seesGroup } from "./policy.js";
+import {
+    barredFromEvent,
+    joinedEvent,
+    joinedGroup,
+    organizesEvent,
+    seesEvent,
+    seesGroup,
+    whether,
+} from "./policy.js";
 
 /* A scope is a group or an event, as `{ type, id }`: the thing that invites, chats, polls and tasks belong to. */
 
@@ -13,7 +21,7 @@ const selectStanding = {
                 join.onRef("me.group_id", "=", "groups.id").on("me.user_id", "=", userId),
             )
             .select(["groups.name as title", "me.role", "me.history_from"])
-            .select([joinedGroup(userId).as("joined"), sql`me.role <> 'member'`.as("organizes")])
+            .select([whether(joinedGroup(userId)).as("joined"), sql`me.role <> 'member'`.as("organizes")])
             .where("groups.id", "=", id)
             .where(seesGroup(userId)),
     ),
@@ -22,10 +30,10 @@ const selectStanding = {
             .selectFrom("events")
             .select([
                 "events.title",
-                joinedEvent(userId).as("joined"),
-                organizesEvent(userId).as("organizes"),
+                whether(joinedEvent(userId)).as("joined"),
+                whether(organizesEvent(userId)).as("organizes"),
             ])
-            .select(barredFromEvent(userId).as("barred"))
+            .select(whether(barredFromEvent(userId)).as("barred"))
             .where("events.id", "=", id)
             .where(seesEvent(userId)),
     ),

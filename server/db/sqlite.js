@@ -1,8 +1,8 @@
 import { closeSync, openSync } from "node:fs";
 import Sqlite from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
-import { LRUCache } from "lru-cache";
 import { createGroupCommit } from "./groupCommit.js";
+import { createRunner } from "./sqliteRunner.js";
 
 export const IN_MEMORY = ":memory:";
 
@@ -19,6 +19,8 @@ export function openSqlite(file) {
     connection.pragma(`cache_size = -${32 * 1024}`); // In KiB.
     // Overwrites deleted rows wherever that costs no extra write.
     connection.pragma("secure_delete = FAST");
+    // Sorts and savepoints would otherwise spill into temporary files.
+    connection.pragma("temp_store = MEMORY");
     // Gives the space back after a large write, or a long backup, has made the log grow.
     connection.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
 
@@ -35,31 +37,6 @@ export function openSqlite(file) {
             await commits.drained();
             connection.close();
         },
-    };
-}
-
-/** Runs SQL through cached statements, and gives SQLite the booleans that it lacks. */
-function createRunner(connection) {
-    const statements = new LRUCache({
-        max: 1000,
-        memoMethod(sql) {
-            const statement = connection.prepare(sql);
-            const columns = statement.reader ? statement.columns() : [];
-            const booleans = columns.filter(({ type }) => type === "boolean").map(({ name }) => name);
-            return { statement, booleans };
-        },
-    });
-
-    return (sql, parameters) => {
-        const { statement, booleans } = statements.memo(sql);
-        const values = parameters.map((value) => (typeof value === "boolean" ? Number(value) : value));
-        if (!statement.reader) return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
-
-        const rows = statement.all(values);
-        for (const name of booleans) {
-            for (const row of rows) row[name] = row[name] === null ? null : row[name] === 1;
-        }
-        return { rows };
     };
 }
 

@@ -2,7 +2,14 @@ import { sql } from "kysely";
 import { Refusal } from "../../contract/errors.js";
 import { statusAt } from "../../contract/events.js";
 import { FORMER_MEMBER } from "../../contract/words.js";
-import { barredFromEvent, isMemberOf, joinedEvent, organizesEvent, seesEvent } from "../access/policy.js";
+import {
+    barredFromEvent,
+    isMemberOf,
+    joinedEvent,
+    organizesEvent,
+    seesEvent,
+    whether,
+} from "../access/policy.js";
 import { prepared } from "../db/prepared.js";
 import { countsOf } from "../rsvps/counts.js";
 import { waitlistPosition } from "../rsvps/waitlist.js";
@@ -26,32 +33,33 @@ export const selectEventViews = (db, userId) =>
             "rsvps.paid_cents",
             "rsvps.updated_at as answered_at",
             waitlistPosition.as("position"),
-            organizesEvent(userId).as("can_manage"),
-            joinedEvent(userId).as("has_joined"),
-            barredFromEvent(userId).as("is_removed"),
-            isMemberOf(sql.ref("events.group_id"), userId).as("is_member"),
+            whether(organizesEvent(userId)).as("can_manage"),
+            whether(joinedEvent(userId)).as("has_joined"),
+            whether(barredFromEvent(userId)).as("is_removed"),
+            whether(isMemberOf(sql.ref("events.group_id"), userId)).as("is_member"),
         ])
         .where(seesEvent(userId));
 
-export const presentEvent = (row, now) => ({
-    ...row,
-    host_id: row.has_joined ? row.host_id : null,
-    host_name: row.has_joined ? (row.host_name ?? FORMER_MEMBER) : null,
-    status: statusAt(row, now),
-    counts: countsOf(row),
-    my_rsvp: row.my_status && {
-        status: row.my_status,
-        position: row.position,
-        paid: row.paid,
-        paid_cents: row.paid_cents,
-    },
-    changes: changesSince(row.answered_at, row),
-    can_manage: Boolean(row.can_manage),
-    has_joined: Boolean(row.has_joined),
-    is_removed: Boolean(row.is_removed),
-    is_member: Boolean(row.is_member),
-    thread_id: row.id,
-});
+/** Completes the row in place, because copying rows this wide was a fifth of the cost of Home. */
+export const presentEvent = (row, now) =>
+    Object.assign(row, {
+        host_id: row.has_joined ? row.host_id : null,
+        host_name: row.has_joined ? (row.host_name ?? FORMER_MEMBER) : null,
+        status: statusAt(row, now),
+        counts: countsOf(row),
+        my_rsvp: row.my_status && {
+            status: row.my_status,
+            position: row.position,
+            paid: row.paid,
+            paid_cents: row.paid_cents,
+        },
+        changes: changesSince(row.answered_at, row),
+        can_manage: Boolean(row.can_manage),
+        has_joined: Boolean(row.has_joined),
+        is_removed: Boolean(row.is_removed),
+        is_member: Boolean(row.is_member),
+        thread_id: row.id,
+    });
 
 const selectEventView = prepared((db, { id, userId }) =>
     selectEventViews(db, userId).where("events.id", "=", id),

@@ -8,11 +8,13 @@ import { notify } from "../notices/notify.js";
 import { countMoves, countsOf } from "./counts.js";
 import { firstReminderCheck } from "./times.js";
 
-/** For a row of `rsvps` joined to `events`. The latest to join, as in a rush, needs no counting. */
+const countWaiting = (side) => sql`(select count(*) from rsvps others
+    where others.event_id = rsvps.event_id and others.status = 'waitlist' and others.seq ${sql.raw(side)} rsvps.seq)`;
+
+/** For a row of `rsvps` joined to `events`. It counts from the nearer end, so the latest to join costs nothing. */
 export const waitlistPosition = sql`case
-    when rsvps.status = 'waitlist' and rsvps.seq = events.seq then events.waitlist_count
-    when rsvps.status = 'waitlist' then (select count(*) from rsvps ahead
-        where ahead.event_id = rsvps.event_id and ahead.status = 'waitlist' and ahead.seq <= rsvps.seq)
+    when rsvps.status = 'waitlist' and rsvps.seq > events.seq / 2 then events.waitlist_count - ${countWaiting(">")}
+    when rsvps.status = 'waitlist' then ${countWaiting("<=")}
     end`;
 
 /** Promotes from the front until nobody waits or no place is free. Every change that frees one ends here. */

@@ -1,0 +1,33 @@
+import { LRUCache } from "lru-cache";
+
+/** Runs SQL through cached statements, and gives SQLite the booleans that it lacks. */
+export function createRunner(connection) {
+    const statements = new LRUCache({
+        max: 1000,
+        memoMethod(sql) {
+            const statement = connection.prepare(sql);
+            return { statement, toRow: statement.reader && rowMakerFor(statement.raw().columns()) };
+        },
+    });
+
+    return (sql, parameters) => {
+        const { statement, toRow } = statements.memo(sql);
+        const values = parameters.map((value) => (typeof value === "boolean" ? Number(value) : value));
+        return toRow
+            ? { rows: statement.all(values).map(toRow) }
+            : { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
+    };
+}
+
+/** Filling in copies of one object is several times faster than the driver's own way of making rows. */
+function rowMakerFor(columns) {
+    const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+    return (cells) => {
+        const row = { ...blank };
+        for (let index = 0; index < cells.length; index++) {
+            const { name, type } = columns[index];
+            if (cells[index] !== null) row[name] = type === "boolean" ? cells[index] === 1 : cells[index];
+        }
+        return row;
+    };
+}
