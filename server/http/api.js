@@ -1,6 +1,7 @@
 import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import * as z from "zod";
 import { Refusal } from "../../contract/errors.js";
 import { findSession } from "../accounts/sessions.js";
 import { registerEach } from "../subjects.js";
@@ -11,12 +12,7 @@ const HEADERS = { "cache-control": "no-store", "x-content-type-options": "nosnif
 /** Everything under /api. Each subject's `routes.js` is loaded, and needs a token unless it is `public`. */
 export async function api(app) {
     app.setValidatorCompiler(validatorCompiler);
-    // Parsing drops every field that the reply's schema does not name.
-    app.setSerializerCompiler(
-        ({ schema }) =>
-            (reply) =>
-                JSON.stringify(schema.parse(reply)),
-    );
+    app.setSerializerCompiler(serializerFor);
     acceptEmptyJsonBodies(app);
 
     app.decorateRequest("userId", null);
@@ -62,6 +58,12 @@ export async function api(app) {
     app.get("/openapi.json", { config: { public: true } }, () => app.swagger());
 
     await registerEach(app, "routes.js");
+}
+
+/** Parsing drops every field that the reply's schema does not name. Compiled on first use, to start quickly. */
+function serializerFor({ schema }) {
+    let compiled;
+    return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
 }
 
 /** Many clients label every request as JSON, also those that have nothing to say. */
