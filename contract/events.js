@@ -3,13 +3,17 @@ import * as z from "zod";
 import { cents, id, instant, line, lines, timestamp, visibility, wholeNumber } from "./fields.js";
 import { LIMITS } from "./limits.js";
 import { countsReply, myRsvpReply } from "./rsvps.js";
+import { isRenamedZone } from "./time.js";
 
 export const audience = z.enum(["group", "invited"], "Choose the group or invited people.");
 
 const timeZone = z
     .string("Choose a time zone.")
     .max(64, { abort: true, error: "Choose a time zone." })
-    .refine((zone) => IANAZone.isValidZone(zone), "Choose a time zone such as Europe/London.");
+    .refine(
+        (zone) => IANAZone.isValidZone(zone) || isRenamedZone(zone),
+        "Choose a time zone such as Europe/London.",
+    );
 
 const currency = z
     .string("Choose a currency.")

@@ -47,3 +47,8 @@ test("every amount that is shown reads back the same", () => {
     });
     fc.assert(readsBack, { seed: 1, numRuns: 1000 });
 });
+
+test("a minor unit is the standard's, whatever the engine would show", () => {
+    assert.deepEqual(parseAmount("3000", "HUF"), { cents: 300_000 });
+    assert.deepEqual(parseAmount("3000", "IQD"), { cents: 3_000_000 });
+});

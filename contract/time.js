@@ -1,4 +1,4 @@
-import { DateTime } from "luxon";
+import { DateTime, IANAZone } from "luxon";
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -9,7 +9,29 @@ export const currentTime = () => new Date().toISOString();
 
 export const shifted = (time, milliseconds) => new Date(Date.parse(time) + milliseconds).toISOString();
 
-export const inZone = (time, zone) => DateTime.fromISO(time, { zone, locale: "en-GB" });
+// An iPhone knows each of these zones by only one of its two names.
+const RENAMED_ZONES = [
+    ["Asia/Kolkata", "Asia/Calcutta"],
+    ["Asia/Kathmandu", "Asia/Katmandu"],
+    ["Asia/Ho_Chi_Minh", "Asia/Saigon"],
+    ["Asia/Yangon", "Asia/Rangoon"],
+    ["Europe/Kyiv", "Europe/Kiev"],
+    ["America/Nuuk", "America/Godthab"],
+    ["America/Argentina/Buenos_Aires", "America/Buenos_Aires"],
+];
+
+export const isRenamedZone = (zone) => RENAMED_ZONES.flat().includes(zone);
+
+/** The name by which this device knows the zone, if it does. */
+export const knownZone = (zone) =>
+    (RENAMED_ZONES.find((names) => names.includes(zone)) ?? [zone]).find(
+        (name) => IANAZone.create(name).isValid,
+    );
+
+// For en-US luxon has its own names of days and months. An iPhone's engine gives it none for other locales.
+const optionsFor = (zone) => ({ zone: knownZone(zone) ?? zone, locale: "en-US" });
+
+export const inZone = (time, zone) => DateTime.fromISO(time, optionsFor(zone));
 
 /** "Europe/London" is "London". */
 export const zoneCity = (zone) => zone.split("/").pop().replaceAll("_", " ");
@@ -37,7 +59,7 @@ export const toWallClock = (time, zone) => inZone(time, zone).toFormat(WALL_CLOC
 
 /** The time at which the zone's clocks read `wallClock`, as `{ time }` or `{ problem }`. */
 export function fromWallClock(wallClock, zone) {
-    const moment = DateTime.fromFormat(wallClock, WALL_CLOCK, { zone });
+    const moment = DateTime.fromFormat(wallClock, WALL_CLOCK, optionsFor(zone));
     if (!moment.isValid) return { problem: "Enter a date and a time." };
     if (moment.toFormat(WALL_CLOCK) !== wallClock) {
         const skipped = wallClock.slice(-5);

@@ -28,3 +28,9 @@ test("a span names the second day only past midnight, and the year only when it 
         "Fri 31 December, 22:00 – Sat 1 January 2028, 00:30",
     );
 });
+
+test("a renamed zone reads the same under both its names", () => {
+    for (const zone of ["Asia/Kolkata", "Asia/Calcutta"]) {
+        assert.equal(toWallClock("2030-09-03T12:00:00.000Z", zone), "2030-09-03T17:30");
+    }
+});

@@ -33,9 +33,22 @@ const screenLayout = ({ route, children }) => (
 /** Another event or group is another screen, so that Back returns to this one. */
 const identityOf = ({ params }) => params?.id ?? params?.code;
 
+/** Goes back to an item that is already open. Moving it to the top instead breaks the native stack. */
+const returningRouter = (stack) => ({
+    getStateForAction(state, action, options) {
+        const mayBeOpen = action.type === "NAVIGATE" && identityOf(action.payload);
+        const payload = mayBeOpen ? { ...action.payload, pop: true } : action.payload;
+        return stack.getStateForAction(state, { ...action, payload }, options);
+    },
+});
+
 export default function Navigator() {
     return (
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+        <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={screenLayout}
+            UNSTABLE_router={returningRouter}
+        >
             <Stack.Screen name="Main" component={COMPONENTS.Main} />
             {Object.entries(SCREENS).map(([name, { title }]) => (
                 <Stack.Screen

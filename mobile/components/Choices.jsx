@@ -43,7 +43,12 @@ export function Segments({ label, options, ...choice }) {
 /** A scrolling row of filters, which runs to the screen's edges. */
 export function Pills({ label, options, ...choice }) {
     return (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 shrink-0 grow-0">
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            className="-mx-4 shrink-0 grow-0"
+        >
             <View role="radiogroup" aria-label={label} className="flex-row gap-1.5 px-4">
                 {options.map((option) => {
                     const isChosen = option.value === choice.value;
@@ -70,6 +75,7 @@ export function Tabs({ label, options, ...choice }) {
         <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
             className="shrink-0 grow-0 border-b border-line"
             contentContainerClassName="grow"
         >

@@ -8,14 +8,14 @@ import { Text } from "./Text";
 import { useTint } from "./tints";
 
 /** Shows the question that `confirm` asks, if this is the topmost host. */
-export function DialogHost() {
+export function DialogHost({ isInline }) {
     const id = useId();
     const question = useDialog((dialog) => (dialog.hosts.at(-1) === id ? dialog.question : null));
     useEffect(() => {
         useDialog.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
         return () => useDialog.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
     }, [id]);
-    return question && <Dialog {...question} />;
+    return question && <Dialog {...question} isInline={isInline} />;
 }
 
 function Dialog({
@@ -26,11 +26,18 @@ function Dialog({
     icon = "alert-circle-outline",
     tone = "accent",
     settle,
+    isInline,
 }) {
     const { surface, color } = useTint(tone);
     return (
-        <Overlay label={title} onClose={() => settle(false)} className="items-center justify-center p-6">
+        <Overlay
+            isInline={isInline}
+            label={title}
+            onClose={() => settle(false)}
+            className="items-center justify-center p-6"
+        >
             <ScrollView
+                keyboardShouldPersistTaps="handled"
                 className="w-full max-w-sm grow-0 rounded-[30px] border border-line bg-page"
                 contentContainerClassName="items-center gap-3 p-5"
             >

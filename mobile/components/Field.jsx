@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
+import { useAnnouncement } from "../hooks/announcement";
 import { useColors } from "../hooks/colors";
 import { Icon } from "./Icon";
 import { Tap } from "./Tap";
@@ -11,6 +12,7 @@ export const fieldBox = ({ error, isFocused }) =>
     }`;
 
 export function FieldError({ message }) {
+    useAnnouncement(message);
     if (!message) return null;
     return (
         <View role="alert" className="flex-row gap-1.5">

@@ -1,4 +1,5 @@
 import { useController, useFormState } from "react-hook-form";
+import { useAnnouncement } from "../hooks/announcement";
 import { Banner } from "./Banner";
 import { Field } from "./Field";
 
@@ -21,5 +22,6 @@ export function FormField({ control, name, ...props }) {
 /** A refusal that belongs to no field. */
 export function FormError({ control }) {
     const message = useFormState({ control }).errors.root?.message;
+    useAnnouncement(message);
     return message ? <Banner tone="danger" message={message} /> : null;
 }

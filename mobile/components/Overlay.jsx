@@ -1,21 +1,29 @@
 import { Modal, Pressable, View } from "react-native";
 import { useIsMotionReduced } from "../hooks/motion";
 
-/** The dimmed ground under a sheet or a dialog. A tap on it, Escape or Android's Back closes it. */
-export function Overlay({ label, onClose, className, children }) {
+/**
+ * The dimmed ground under a sheet or a dialog. A tap on it, Escape or Android's Back closes it.
+ * One that `isInline` covers the overlay that it is in, without a modal of its own.
+ */
+export function Overlay({ label, onClose, isInline, className = "", children }) {
+    const animationType = useIsMotionReduced() ? "none" : "fade";
+    const ground = (
+        <View accessibilityViewIsModal className={`absolute inset-0 bg-black/60 ${className}`}>
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+            {children}
+        </View>
+    );
+    if (isInline) return ground;
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            animationType={useIsMotionReduced() ? "none" : "fade"}
+            animationType={animationType}
             aria-label={label}
             onRequestClose={onClose}
         >
-            <View className={`flex-1 bg-black/60 ${className}`}>
-                <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-                {children}
-            </View>
+            {ground}
         </Modal>
     );
 }

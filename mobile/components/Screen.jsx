@@ -45,7 +45,12 @@ export function Screen({
                     {scrolls ? (
                         <Scrolling>{children}</Scrolling>
                     ) : (
-                        <KeyboardAvoidingView behavior="padding" automaticOffset style={FILL}>
+                        <KeyboardAvoidingView
+                            behavior="padding"
+                            automaticOffset
+                            keyboardVerticalOffset={footer ? 0 : -insets.bottom}
+                            style={FILL}
+                        >
                             {children}
                         </KeyboardAvoidingView>
                     )}

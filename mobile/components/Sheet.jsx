@@ -1,5 +1,6 @@
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { dismissQuestion } from "../context/dialog";
 import { IconButton } from "./Button";
 import { DialogHost } from "./DialogHost";
 import { KeyboardAvoidingView } from "./keyboard";
@@ -14,7 +15,7 @@ export function Sheet({ title, isOpen, onClose, isTall, children }) {
     const { bottom } = useSafeAreaInsets();
     if (!isOpen) return null;
     return (
-        <Overlay label={title} onClose={onClose} className="">
+        <Overlay label={title} onClose={() => dismissQuestion() || onClose()}>
             <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={AT_BOTTOM}>
                 <View
                     className={`max-h-[90%] w-full max-w-column self-center rounded-t-[30px] border border-b-0 border-line bg-page ${isTall ? "h-[90%]" : ""}`}
@@ -45,8 +46,8 @@ export function Sheet({ title, isOpen, onClose, isTall, children }) {
                     )}
                 </View>
             </KeyboardAvoidingView>
-            {/* On a phone, only what is inside a modal can appear over it. */}
-            <DialogHost />
+            {/* On a phone, only what is inside a modal can appear over it, and two modals cannot close at once. */}
+            <DialogHost isInline={Platform.OS !== "web"} />
             <ToastHost />
         </Overlay>
     );

@@ -1,7 +1,7 @@
 import { Text as NativeText } from "react-native";
 
-// The typeface has no italic, and only browsers make one up.
-const SLANTED = "font-heavy uppercase tracking-tighter web:italic native:-skew-x-12";
+// The typeface has no italic, and only browsers make one up. Android cannot skew, so there it stands upright.
+const SLANTED = "font-heavy uppercase tracking-tighter web:italic ios:-skew-x-12";
 
 const VARIANTS = {
     hero: `text-[36px] leading-[42px] ${SLANTED}`,

@@ -2,12 +2,14 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
+import { useAnnouncement } from "../hooks/announcement";
 import { repeatFreshToast } from "../utils/toast";
 import { Icon } from "./Icon";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 
 function ToastCard({ isVisible, text1, props, hide, icon, tone }) {
+    useAnnouncement(isVisible && text1);
     if (!isVisible) return null;
     const press = () => {
         hide();

@@ -1,8 +1,7 @@
 import ZONES from "@vvo/tzdb/raw-time-zones.json";
-import { IANAZone } from "luxon";
 import { useState } from "react";
 import { View } from "react-native";
-import { currentTime, inZone, zoneCity } from "../../../contract/time";
+import { currentTime, inZone, knownZone, zoneCity } from "../../../contract/time";
 import { folded } from "../../../contract/words";
 import { PickerField, SearchField } from "../Field";
 import { Icon } from "../Icon";
@@ -11,7 +10,8 @@ import { Row } from "../Row";
 import { Sheet } from "../Sheet";
 import { Empty } from "../States";
 
-const withOffset = (zone) => `${zoneCity(zone)} (${inZone(currentTime(), zone).toFormat("ZZZZ")})`;
+const withOffset = (zone) =>
+    `${zoneCity(zone)} (GMT${inZone(currentTime(), zone).toFormat("Z").replace(/^\+0$/, "")})`;
 
 const wordsFor = ({ group, countryName, mainCities, alternativeName, abbreviation }) =>
     folded(
@@ -65,7 +65,7 @@ function ZoneSearch({ chosen, onChoose }) {
                 }
                 renderItem={({ name, countryName }) =>
                     // An older phone does not know the newest zones.
-                    IANAZone.create(name).isValid && (
+                    knownZone(name) && (
                         <Row title={withOffset(name)} note={countryName} onPress={() => onChoose(name)}>
                             {name === chosen && <Icon name="checkmark" tone="accent" />}
                         </Row>

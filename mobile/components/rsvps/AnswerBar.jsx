@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useConnection } from "../../context/connection";
 import { confirm } from "../../context/dialog";
 import { useAction } from "../../hooks/action";
+import { useAnnouncement } from "../../hooks/announcement";
 import { answerEvent } from "../../hooks/events";
 import { useNow } from "../../hooks/now";
 import { haptics } from "../../utils/haptics";
@@ -40,6 +41,7 @@ export function AnswerBar({ event }) {
     const isNarrow = useWindowDimensions().width < 375;
     const now = useNow();
     const { icon, tone, title, note } = describeStanding(event, now);
+    useAnnouncement(title);
     const allowed = openAnswers(event, now);
     const status = event.my_rsvp?.status;
     const chosen = answerBehind(status);

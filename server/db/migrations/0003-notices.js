@@ -53,6 +53,5 @@ export const up = (db) =>
             created_at timestamptz not null
         );
         create index mails_due on mails (kind, due_at);
-        create index mails_by_address on mails (address);
         `,
     );
