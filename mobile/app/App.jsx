@@ -3,6 +3,7 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
+import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DialogHost } from "../components/DialogHost";
 import { KeyboardProvider } from "../components/keyboard";
@@ -41,7 +42,8 @@ export default function App() {
     const [linking] = useState(createLinking);
     const token = useSession((session) => session.token);
     const scheme = useScheme();
-    if (!hasFonts && !fontError) return null;
+    // A browser lays its text out again when a font arrives. A phone does not.
+    if (!hasFonts && !fontError && Platform.OS !== "web") return null;
 
     return (
         <SafeAreaProvider>
