@@ -25,9 +25,16 @@ export const lines = (what, bounds) => tidied(tidyLines, what, bounds);
 
 export const id = z.guid("That is not an id.").toLowerCase();
 
+const withSecondsAndFullOffset = (text) =>
+    text
+        .replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00")
+        .replace(/([+-]\d\d)(\d\d)?$/, (_, hours, minutes = "00") => `${hours}:${minutes}`);
+
 /** A time with any offset, which comes out in UTC. In that form times compare correctly as strings. */
-export const instant = z.iso
-    .datetime({ offset: true, abort: true, error: "Enter a date and a time." })
+export const instant = z
+    .string("Enter a date and a time.")
+    .overwrite(withSecondsAndFullOffset)
+    .check(z.iso.datetime({ offset: true, abort: true, error: "Enter a date and a time." }))
     .regex(/^2\d{3}-/, { abort: true, error: "Enter a year from 2000 to 2999." })
     .overwrite((text) => new Date(text).toISOString());
 

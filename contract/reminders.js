@@ -26,7 +26,9 @@ export function planReminders(event, { expectedSince, sentAt }, now) {
 
     const owed = REMINDERS.flatMap(({ type, lead, rest, catchesUp }) => {
         const at = shifted(event.starts_at, -lead);
-        const isInTime = catchesUp || (expectedSince <= at && event.scheduled_at <= at);
+        const isInTime =
+            catchesUp ||
+            (expectedSince <= at && event.scheduled_at <= at && now < shifted(event.starts_at, -HOUR));
         // By the minute, or the job's own milliseconds would make a move of one hour fall short.
         const isFresh =
             !sentAt[type] || (event.scheduled_at < at && shifted(wholeMinute(sentAt[type]), rest) <= at);

@@ -1,5 +1,5 @@
 import { hash, randomBytes } from "node:crypto";
-import { DAY } from "../../contract/time.js";
+import { DAY, HOUR } from "../../contract/time.js";
 import { isOutage } from "../db/outage.js";
 import { prepared } from "../db/prepared.js";
 
@@ -21,7 +21,7 @@ export async function openSession({ db, now }, userId) {
     return token;
 }
 
-/** The token's live session, if any. Use is recorded once a day, so that reads stay reads. */
+/** The token's live session, if any. Use is recorded once an hour, so that reads stay reads. */
 export async function findSession(store, token) {
     const { db, now } = store.read();
     const [session] = await selectSession(db, { tokenHash: hashOf(token) });
@@ -29,7 +29,7 @@ export async function findSession(store, token) {
 
     const unusedFor = Date.parse(now) - Date.parse(session.last_used_at);
     if (unusedFor >= SESSION_LIFE) return undefined;
-    if (unusedFor >= DAY) await recordUse(store, session);
+    if (unusedFor >= HOUR) await recordUse(store, session);
     return session;
 }
 

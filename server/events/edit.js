@@ -50,7 +50,7 @@ export async function editEvent(tx, previous, edits, editorId) {
         .executeTakeFirstOrThrow();
 
     if (changed.includes("time")) await followEventTimes(tx, event);
-    if (isNarrowed) await settleLostAccess(tx, event);
+    if (isNarrowed || hasMoved) await settleLostAccess(tx, event);
     await fillFreePlaces(tx, event);
     if (changed.length > 0) {
         const news = changed.map((detail) => `New ${detail}: ${DETAIL_IN_WORDS[detail](event)}.`);

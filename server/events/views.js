@@ -11,9 +11,15 @@ import {
     whether,
 } from "../access/policy.js";
 import { prepared } from "../db/prepared.js";
-import { countsOf } from "../rsvps/counts.js";
+import { COUNT_COLUMNS, countsOf } from "../rsvps/counts.js";
 import { waitlistPosition } from "../rsvps/waitlist.js";
 import { changesSince } from "./changes.js";
+
+const SHOWN_COLUMNS = [
+    ...["id", "group_id", "host_id", "title", "description", "location", "starts_at", "ends_at", "tz"],
+    ...["rsvp_closes_at", "capacity", "fee_cents", "currency", "visibility", "audience", "status"],
+    ...["changes", "created_at", "updated_at", ...COUNT_COLUMNS],
+].map((column) => `events.${column}`);
 
 /** The events that this person sees, with their own standing in each. Lists add conditions to it. */
 export const selectEventViews = (db, userId) =>
@@ -24,7 +30,7 @@ export const selectEventViews = (db, userId) =>
         .leftJoin("rsvps", (join) =>
             join.onRef("rsvps.event_id", "=", "events.id").on("rsvps.user_id", "=", userId),
         )
-        .selectAll("events")
+        .select(SHOWN_COLUMNS)
         .select([
             "groups.name as group_name",
             "host.display_name as host_name",

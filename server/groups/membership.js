@@ -4,7 +4,8 @@ import { settleDeparture } from "../access/loss.js";
 import { recordRemoval, wasRemoved } from "../access/removals.js";
 import { groupScope, requireJoined, requireSight } from "../access/scopes.js";
 import { lockComingEvents } from "../events/lock.js";
-import { expireInvites } from "../invites/expiry.js";
+import { returnByInvite } from "../invites/accept.js";
+import { expireInvites, expireInvitesFrom } from "../invites/expiry.js";
 
 /* Each of these takes the locked group. */
 
@@ -56,7 +57,7 @@ export async function addMember(tx, group, userId, role = "member") {
 
 export async function joinGroup(tx, group, userId) {
     await requireSight(tx, groupScope(group.id), userId);
-    if (await wasRemoved(tx, group.id, userId)) throw new Refusal("removed");
+    if (await wasRemoved(tx, group.id, userId)) await returnByInvite(tx, group.id, userId);
     await addMember(tx, group, userId);
 }
 
@@ -88,7 +89,10 @@ export async function changeRole(tx, group, userId, role) {
         await tx.db.updateTable("groups").set({ owner_id: userId }).where("id", "=", group.id).execute();
     }
     // An admin sees events that a member may not.
-    if (role === "member") await settleDeparture(tx, coming, userId);
+    if (role === "member") {
+        await settleDeparture(tx, coming, userId);
+        await expireInvitesFrom(tx, userId, group.id);
+    }
     await refreshWithOrganizers(tx, group, userId);
 }
 
@@ -103,6 +107,7 @@ export async function removeMember(tx, group, userId, actorId) {
         await recordRemoval(tx, group.id, userId);
     }
     await dropMember(tx, group, userId);
+    if (userId !== actorId) await expireInvitesFrom(tx, userId, group.id);
 }
 
 export async function dropMember(tx, group, userId) {

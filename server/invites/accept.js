@@ -66,18 +66,32 @@ export async function declineInvite(tx, code, userId) {
 const isKeptOut = async (tx, { id, group_id }, userId) =>
     (await wasRemoved(tx, id, userId)) || (Boolean(group_id) && (await wasRemoved(tx, group_id, userId)));
 
-const acceptPending = prepared((db, { eventId, userId, now }) =>
+/** Someone who was removed gets back in by a pending emailed invite, and by nothing else. */
+export async function returnByInvite(tx, targetId, userId) {
+    const { code } = await tx.db
+        .selectFrom("invites")
+        .select("code")
+        .where("target_id", "=", targetId)
+        .where("user_id", "=", userId)
+        .where("email", "is not", null)
+        .where(isPending(tx.now))
+        .executeTakeFirstOrThrow(() => new Refusal("removed"));
+    await acceptInvite(tx, code, userId);
+}
+
+const selectPending = prepared((db, { eventId, userId, now }) =>
     db
-        .updateTable("invites")
-        .set({ status: "accepted" })
+        .selectFrom("invites")
+        .select("id")
         .where("target_id", "=", eventId)
         .where("user_id", "=", userId)
-        .where(isPending(now))
-        .returning("id"),
+        .where(isPending(now)),
 );
 
 /** Someone who can already see an event accepts their invite to it by answering. */
 export async function acceptByAnswering(tx, eventId, userId) {
-    const accepted = await acceptPending(tx.db, { eventId, userId, now: tx.now });
-    if (accepted.length > 0) await addGuest(tx, eventId, userId);
+    const ids = (await selectPending(tx.db, { eventId, userId, now: tx.now })).map(({ id }) => id);
+    if (ids.length === 0) return;
+    await tx.db.updateTable("invites").set({ status: "accepted" }).where("id", "in", ids).execute();
+    await addGuest(tx, eventId, userId);
 }

@@ -1,13 +1,14 @@
 import { sql } from "kysely";
-import { isMemberOf, organizesEvent } from "../access/policy.js";
+import { barredFromEvent, isMemberOf, organizesEvent, seesEvent } from "../access/policy.js";
 
-/** Expires the unaccepted invites to `targetIds`, a list or a query: all of them, or only one person's. */
-export async function expireInvites(tx, { targetIds, userId }) {
+/** Expires the unaccepted invites to `targetIds`, a list or a query: all, or those to or from one person. */
+export async function expireInvites(tx, { targetIds, userId, inviterId }) {
     const expired = await tx.db
         .updateTable("invites")
         .set({ status: "expired" })
         .where("target_id", "in", targetIds)
         .where("status", "in", ["pending", "declined"])
+        .$if(Boolean(inviterId), (invites) => invites.where("inviter_id", "=", inviterId))
         .$if(Boolean(userId), (invites) =>
             invites.where(
                 sql`(user_id = ${userId} or email = (select email from users where id = ${userId}))`,
@@ -18,14 +19,19 @@ export async function expireInvites(tx, { targetIds, userId }) {
     tx.announce("refresh", expired.map(({ user_id }) => user_id).filter(Boolean));
 }
 
-const inviter = sql.ref("invites.inviter_id");
+/** An organizer who is removed or demoted leaves no way in behind, but for the events that they still host. */
+export async function expireInvitesFrom(tx, inviterId, groupId) {
+    const noLongerTheirs = tx.db
+        .selectFrom("events")
+        .select("id")
+        .where("group_id", "=", groupId)
+        .where(sql`not ${organizesEvent(inviterId)}`);
+    await expireInvites(tx, { targetIds: [groupId], inviterId });
+    await expireInvites(tx, { targetIds: noLongerTheirs, inviterId });
+}
 
-/** An invite speaks for its inviter, so someone who was removed or demoted leaves no way in behind. */
-const isStillOffered = (now) => sql`(
-    exists (select 1 from group_members inviting where inviting.group_id = invites.target_id
-        and inviting.user_id = ${inviter} and inviting.role <> 'member')
-    or exists (select 1 from events where events.id = invites.target_id
-        and events.status = 'scheduled' and events.ends_at > ${now} and ${organizesEvent(inviter)}))`;
+const isStillOffered = (now) => sql`not exists (
+    select 1 from events where events.id = invites.target_id and events.ends_at <= ${now})`;
 
 /** For a row of `invites`: it waits for an answer. The stored status alone does not say so. */
 export const isPending = (now) =>
@@ -44,4 +50,6 @@ export const currentStatus = (now) => sql`case
 /** For a row of `invites`: the invitee joined the group or answered the event by another way. */
 export const isAnsweredOtherwise = sql`(
     ${isMemberOf(sql.ref("invites.target_id"), sql.ref("invites.user_id"))}
-    or exists (select 1 from rsvps where event_id = invites.target_id and rsvps.user_id = invites.user_id))`;
+    or exists (select 1 from rsvps join events on events.id = rsvps.event_id
+        where rsvps.event_id = invites.target_id and rsvps.user_id = invites.user_id
+            and ${seesEvent(sql.ref("invites.user_id"))} and not ${barredFromEvent(sql.ref("invites.user_id"))}))`;

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { Refusal } from "../../contract/errors.js";
+import { FORMER_MEMBER } from "../../contract/words.js";
 import { requireOrganizer } from "../access/scopes.js";
 import { spendAllowance } from "../accounts/allowance.js";
 import { KEY, pageThrough } from "../db/paging.js";
@@ -36,8 +37,9 @@ export function listInvitees({ db, now }, target, { status, ...page }) {
 
 export function listShareLinks({ db, now }, target, page) {
     const links = selectInvitesTo(db, target)
-        .innerJoin("users", "users.id", "inviter_id")
-        .select(["invites.id", "code", "inviter_id", "display_name as inviter_name", "expires_at"])
+        .leftJoin("users", "users.id", "inviter_id")
+        .select(["invites.id", "code", "inviter_id", "expires_at"])
+        .select(sql`coalesce(display_name, ${FORMER_MEMBER})`.as("inviter_name"))
         .where(isShareLink)
         .where(isPending(now));
     return pageThrough(links, NEWEST_FIRST, page);

@@ -6,7 +6,7 @@ import { eventScope, requireSight } from "../access/scopes.js";
 import { inBatches } from "../db/batches.js";
 import { prepared, slotsFor } from "../db/prepared.js";
 import { lockEvent, requireScheduled } from "../events/lock.js";
-import { acceptByAnswering } from "../invites/accept.js";
+import { acceptByAnswering, returnByInvite } from "../invites/accept.js";
 import { unassignOutsiders } from "../tasks/unassign.js";
 import { countMoves } from "./counts.js";
 import { tellOrganizers } from "./tellOrganizers.js";
@@ -33,7 +33,7 @@ export const findRsvp = async ({ db }, eventId, userId) => (await selectRsvp(db,
 export async function answerEvent(tx, eventId, userId, answer) {
     const event = await lockEvent(tx, eventId);
     const standing = await requireSight(tx, eventScope(eventId), userId);
-    if (standing.barred) throw new Refusal("removed");
+    if (standing.barred) await returnByInvite(tx, eventId, userId);
     requireScheduled(event, tx.now);
 
     const previous = await findRsvp(tx, eventId, userId);

@@ -97,7 +97,8 @@ async function requireOnList({ db, now }, event, userId) {
         host_id = ${userId}
         or exists (select 1 from rsvps where event_id = events.id and user_id = ${userId})
         or exists (select 1 from event_guests where event_id = events.id and user_id = ${userId})
-        or exists (select 1 from invites where target_id = ${event.id} and user_id = ${userId} and ${isPending(now)})
+        or exists (select 1 from invites where target_id = ${event.id} and user_id = ${userId} and ${isPending(now)}
+            and (email is null or events.visibility = 'open'))
         or ${isMemberOf(event.group_id, userId)}
         or ${wasRemovedFrom(event.id, userId)})`.execute(db);
     if (rows.length === 0) throw new Refusal("not_found", "That person is not on this event's list.");

@@ -15,7 +15,8 @@ const ANSWER_IN_WORDS = {
 
 const organizersOf = (eventId, groupId) => sql`(
     select host_id as user_id from events where id = ${eventId} and host_id is not null
-    union select user_id from group_members where group_id = ${groupId} and role <> 'member')`;
+    union all select user_id from group_members where group_id = ${groupId} and role <> 'member'
+        and not exists (select 1 from events where id = ${eventId} and host_id = user_id))`;
 
 /** Payments and check-ins are private, so only the organizers' apps and that person's read them again. */
 export async function refreshOrganizersAnd(tx, event, userId) {
