@@ -18,7 +18,7 @@ import { changesSince } from "./changes.js";
 const SHOWN_COLUMNS = [
     ...["id", "group_id", "host_id", "title", "description", "location", "starts_at", "ends_at", "tz"],
     ...["rsvp_closes_at", "capacity", "fee_cents", "currency", "visibility", "audience", "status"],
-    ...["changes", "created_at", "updated_at", ...COUNT_COLUMNS],
+    ...["changes", "seq", "updated_at", ...COUNT_COLUMNS],
 ].map((column) => `events.${column}`);
 
 /** The events that this person sees, with their own standing in each. Lists add conditions to it. */
