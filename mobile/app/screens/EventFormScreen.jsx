@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { currentTime } from "../../../contract/time";
-import { Button } from "../../components/Button";
 import { EditPreview } from "../../components/events/EditPreview";
 import {
     blankValues,
@@ -12,12 +11,11 @@ import {
     valuesOf,
 } from "../../components/events/eventForm";
 import { WhenFields } from "../../components/events/WhenFields";
-import { FormError, FormField } from "../../components/Form";
+import { FormField, FormFooter } from "../../components/Form";
 import { VisibilityFields } from "../../components/groups/VisibilityFields";
 import { Header } from "../../components/Header";
-import { Footer, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
 import { Pending } from "../../components/States";
-import { useIsOnline } from "../../context/connection";
 import { createEvent, editEvent, useEventDetails } from "../../hooks/events";
 import { useDiscardGuard, useSubmit } from "../../hooks/form";
 import { api } from "../../utils/api";
@@ -54,7 +52,6 @@ function EventForm({ event, defaultValues, navigation }) {
     // Edits are judged against the event as it was opened, whatever others save meanwhile.
     const [opened] = useState(event);
     const [clientId] = useState(() => newId());
-    const isOnline = useIsOnline();
     const form = useForm({
         defaultValues,
         resolver: resolverFor(opened),
@@ -72,17 +69,14 @@ function EventForm({ event, defaultValues, navigation }) {
     });
 
     const footer = (
-        <Footer>
+        <FormFooter
+            control={control}
+            label={opened ? "Save changes" : "Create event"}
+            isBusy={isBusy}
+            onPress={submit}
+        >
             {opened && <EditPreview control={control} opened={opened} event={event} />}
-            <FormError control={control} />
-            <Button
-                size="large"
-                label={opened ? "Save changes" : "Create event"}
-                disabled={!isOnline}
-                isBusy={isBusy}
-                onPress={submit}
-            />
-        </Footer>
+        </FormFooter>
     );
 
     return (

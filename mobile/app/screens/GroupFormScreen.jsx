@@ -4,14 +4,12 @@ import { useController, useForm } from "react-hook-form";
 import * as z from "zod";
 import { groupInput } from "../../../contract/groups";
 import { describeGroupChange, describeGroupSight } from "../../../contract/visibility";
-import { Button } from "../../components/Button";
-import { FormError, FormField } from "../../components/Form";
+import { FormField, FormFooter } from "../../components/Form";
 import { VisibilityChoice } from "../../components/groups/VisibilityChoice";
 import { Header } from "../../components/Header";
 import { PictureField } from "../../components/images/PictureField";
-import { Footer, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
 import { Pending } from "../../components/States";
-import { useIsOnline } from "../../context/connection";
 import { useDiscardGuard, useSubmit } from "../../hooks/form";
 import { createGroup, editGroup, saveCover, useGroupDetails, useGroupReach } from "../../hooks/groups";
 
@@ -36,7 +34,6 @@ export default function GroupFormScreen({ navigation, route: { params = {} } }) 
 function GroupForm({ group, reach, navigation }) {
     // It follows each save, so that trying again after a refused cover does not make a second group.
     const [saved, setSaved] = useState(group);
-    const isOnline = useIsOnline();
     const form = useForm({
         defaultValues: { ...BLANK, ...(group && groupInput.parse(group)) },
         resolver: zodResolver(formInput),
@@ -55,16 +52,12 @@ function GroupForm({ group, reach, navigation }) {
     });
 
     const footer = (
-        <Footer>
-            <FormError control={control} />
-            <Button
-                size="large"
-                label={saved ? "Save changes" : "Create group"}
-                disabled={!isOnline}
-                isBusy={isBusy}
-                onPress={submit}
-            />
-        </Footer>
+        <FormFooter
+            control={control}
+            label={saved ? "Save changes" : "Create group"}
+            isBusy={isBusy}
+            onPress={submit}
+        />
     );
 
     return (

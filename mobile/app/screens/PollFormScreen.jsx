@@ -2,13 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
 import * as z from "zod";
 import { pollInput } from "../../../contract/polls";
-import { Button } from "../../components/Button";
-import { FormError, FormField } from "../../components/Form";
+import { FormField, FormFooter } from "../../components/Form";
 import { Header } from "../../components/Header";
 import { optionalTime, OptionalTimeField } from "../../components/OptionalTimeField";
 import { BLANK_OPTION, OptionFields } from "../../components/polls/OptionFields";
 import { ToggleRow } from "../../components/Row";
-import { Footer, Screen } from "../../components/Screen";
+import { Screen } from "../../components/Screen";
 import { useDiscardGuard, useSubmit } from "../../hooks/form";
 import { createPoll } from "../../hooks/polls";
 
@@ -45,12 +44,7 @@ export default function PollFormScreen({ route, navigation }) {
             scrolls
             header={<Header title="New poll" />}
             offlineNote="Offline. Creating a poll needs a connection."
-            footer={
-                <Footer>
-                    <FormError control={control} />
-                    <Button label="Create poll" size="large" isBusy={isBusy} onPress={submit} />
-                </Footer>
-            }
+            footer={<FormFooter control={control} label="Create poll" isBusy={isBusy} onPress={submit} />}
         >
             <FormField
                 control={control}
