@@ -27,7 +27,7 @@ export function TabCapsule({ state, descriptors, navigation, insets, onCreate })
         >
             <View
                 role="tablist"
-                className="mr-2 h-[60px] shrink flex-row items-center rounded-full border border-line bg-card px-2 shadow-lg"
+                className="mr-1 h-[60px] shrink flex-row items-center rounded-full border border-line bg-card px-1.5 shadow-lg"
             >
                 {state.routes.map(({ key, name }, index) => (
                     <CapsuleTab
@@ -54,7 +54,7 @@ function CapsuleTab({ name, options: { icon, tabBarBadge }, isActive, onPress })
             label={tabBarBadge ? `${name}, ${tabBarBadge} unread` : name}
             aria-selected={isActive}
             onPress={onPress}
-            className={`h-11 flex-row items-center gap-2 rounded-full px-3 ${isActive ? "shrink bg-fill" : "bg-transparent"}`}
+            className={`h-11 flex-row items-center gap-1.5 rounded-full px-[11px] ${isActive ? "shrink bg-fill" : "bg-transparent"}`}
         >
             <Icon name={isActive ? icon : `${icon}-outline`} size={22} tone={isActive ? "white" : "muted"} />
             {isActive && (

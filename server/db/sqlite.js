@@ -19,6 +19,8 @@ export function openSqlite(file) {
     connection.pragma(`cache_size = -${32 * 1024}`); // In KiB.
     // Overwrites deleted rows wherever that costs no extra write.
     connection.pragma("secure_delete = FAST");
+    // Up to 64 MiB, filled only by use: a large community's indexes do not fit in the default.
+    connection.pragma("cache_size = -65536");
     // Sorts and savepoints would otherwise spill into temporary files.
     connection.pragma("temp_store = MEMORY");
     // Gives the space back after a large write, or a long backup, has made the log grow.
