@@ -5,6 +5,7 @@ import { createGroup } from "../../../server/testing/scenes";
 import { endSession } from "../../context/session";
 import { openApp, person, press, type } from "../../testing/app";
 import { fakeSocket } from "../../testing/fakeSocket";
+import { refresh } from "../../utils/cache";
 
 afterEach(endSession);
 
@@ -24,7 +25,10 @@ async function openChat() {
         created_at: new Date().toISOString(),
         ...details,
     });
-    return { socket: fakeSocket().connect(), stored };
+    const socket = fakeSocket().connect();
+    // Connecting reads the thread again, and the server's reply would wipe out what the fake socket says.
+    await refresh();
+    return { socket, stored };
 }
 
 async function send(body) {
