@@ -16,7 +16,10 @@ module.exports = {
         extend: {
             // On the web, Tailwind gives an empty field the colour gray-400.
             colors: { ...Object.fromEntries(themed), solid: SOLID, gray: { 400: "rgb(var(--muted))" } },
-            fontFamily: { regular: ["SpaceGrotesk-Regular", "sans-serif"], heavy: ["SpaceGrotesk-Bold", "sans-serif"] },
+            fontFamily: {
+                regular: ["SpaceGrotesk-Regular", "sans-serif"],
+                heavy: ["SpaceGrotesk-Bold", "sans-serif"],
+            },
             maxWidth: { column: "640px" },
         },
     },
